@@ -1,0 +1,17 @@
+export const LIMITS = {
+  profiles: 8,
+  nameLength: 30,
+  oldestAge: 120,
+  termLength: 60,
+  termsPerList: 50,
+  labelLength: 20_000,
+  productNameLength: 120,
+  quantity: 99,
+  shopLength: 60,
+  noteLength: 500,
+  freeAnalysesPerDay: 20,
+  purchasesPerReport: 5,
+  alternatives: 5,
+  productCacheDays: 30,
+  cupboardDays: 90,
+} as const;
