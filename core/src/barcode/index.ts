@@ -1,0 +1,2 @@
+export { withCheckDigit } from './checkDigit';
+export { parseBarcode, upcEOf, type ParsedBarcode } from './parseBarcode';
