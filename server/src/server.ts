@@ -1,0 +1,74 @@
+import { readFileSync } from 'node:fs';
+import Fastify, { type FastifyServerOptions } from 'fastify';
+import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import { accountRoutes } from './account/routes';
+import { signInRoutes, signOutRoutes } from './auth/routes';
+import { requirePremium, requireSignIn } from './auth/sessions';
+import type { Config } from './config';
+import type { Context } from './context';
+import { sweepExpiredRows } from './database/expiry';
+import { ApiError, SetupError } from './errors';
+import { sendError } from './http/errorHandler';
+import { loggerOptions } from './http/logging';
+import { describeApi } from './http/openApi';
+import { protect } from './http/security';
+import { statusRoutes } from './http/statusRoutes';
+import type { App, Routes } from './http/types';
+import { serveWebApp } from './http/webApp';
+import { profileRoutes } from './profiles/routes';
+
+const PUBLIC_ROUTES: Routes[] = [statusRoutes, signInRoutes];
+const SIGNED_IN_ROUTES: Routes[] = [signOutRoutes, accountRoutes, profileRoutes];
+const PREMIUM_ROUTES: Routes[] = [];
+
+const BODY_LIMIT_BYTES = 256 * 1024;
+const REQUEST_TIMEOUT_MS = 30_000;
+
+function tlsOptions({ tls }: Config) {
+  try {
+    return tls && { https: { cert: readFileSync(tls.certFile), key: readFileSync(tls.keyFile) } };
+  } catch (cause) {
+    throw new SetupError(`TLS_CERT_FILE or TLS_KEY_FILE could not be read: ${String(cause)}`, { cause });
+  }
+}
+
+/** The whole API, not yet listening. The caller owns the context, and closes it after the server. */
+export async function buildServer(context: Context): Promise<App> {
+  const { config } = context;
+  const options: FastifyServerOptions = {
+    ...tlsOptions(config),
+    logger: loggerOptions(config),
+    trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
+    bodyLimit: BODY_LIMIT_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    frameworkErrors: sendError,
+  };
+  const app = Fastify(options).withTypeProvider<ZodTypeProvider>();
+
+  app.setValidatorCompiler(validatorCompiler);
+  // The compiler and the tests hold replies to their schemas, so they are not parsed again on the way out.
+  app.setSerializerCompiler(() => (reply) => JSON.stringify(reply));
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler(() => {
+    throw new ApiError('not_found');
+  });
+
+  await protect(app, config);
+  await describeApi(app);
+  await serveWebApp(app, config.webDir);
+  sweepExpiredRows(app, context.db);
+
+  const addAll = async (scope: App, subjects: Routes[]) => {
+    for (const addRoutes of subjects) await addRoutes(scope, context);
+  };
+  await addAll(app, PUBLIC_ROUTES);
+  await app.register(async (signedIn: App) => {
+    requireSignIn(signedIn, context);
+    await addAll(signedIn, SIGNED_IN_ROUTES);
+    await signedIn.register(async (premium: App) => {
+      requirePremium(premium);
+      await addAll(premium, PREMIUM_ROUTES);
+    });
+  });
+  return app;
+}

@@ -1,0 +1,45 @@
+import { randomUUID } from 'node:crypto';
+import { expect } from 'vitest';
+import type { Reply, Shopper } from './server';
+
+/** The body of a reply that has to be a success. */
+export async function ok(sent: Promise<Reply>) {
+  const { status, body } = await sent;
+  expect(status, JSON.stringify(body)).toBeLessThan(300);
+  return body;
+}
+
+/** A refusal as "409 profile_limit". */
+export async function refusal(sent: Promise<Reply>) {
+  const { status, body } = await sent;
+  return `${status} ${body.code}`;
+}
+
+/** A key that no catalogue holds. */
+export const PRODUCT_KEY = '4006381333931';
+
+export const addProfile = (shopper: Shopper, fields = {}) =>
+  ok(shopper.put('/profiles', { id: randomUUID(), name: 'Minh', birthYear: 1990, ...fields }));
+
+export const addScan = (shopper: Shopper, memberIds: string[], fields = {}) =>
+  ok(shopper.post('/scans', { id: randomUUID(), productKey: PRODUCT_KEY, memberIds, ...fields }));
+
+export const addPurchase = (shopper: Shopper, scanId: string, fields = {}) =>
+  ok(shopper.post('/journal', { id: randomUUID(), scanId, quantity: 1, boughtOn: '2026-03-14', ...fields }));
+
+export const labelOf = (text: string, takenAt = '2026-03-14T09:00:00.000Z') => ({
+  text,
+  category: 'food',
+  name: 'Market biscuits',
+  takenAt,
+});
+
+export const analysisOf = (profileIds: string[], ingredient: string, analysedAt = '2026-03-14T09:00:00.000Z') => ({
+  textFingerprint: 'text',
+  analysedAt,
+  members: profileIds.map((profileId) => ({
+    profileId,
+    flagsFingerprint: 'flags',
+    findings: [{ ingredient, level: 'conflict', explanation: `Avoid ${ingredient}.` }],
+  })),
+});
