@@ -1,0 +1,64 @@
+import { indexWords, once, type Word } from './lexicon';
+
+export interface Part {
+  word: Word;
+  offset: number;
+}
+
+export interface Split {
+  parts: Part[];
+  /** Nothing is left over but joining letters and digits. */
+  isWhole: boolean;
+}
+
+const OPENING = 3;
+const partsByOpening = once(() => indexWords((word) => (word.isPart ? [word.spelling.slice(0, OPENING)] : [])));
+
+/** What may follow a part: German joins with these, and they are the plural endings too. */
+const JOINT = /^(?:e?[ns]?|e[rm])\d*$/;
+const LEFTOVER_COST = 2;
+const PART_COST = 1;
+
+/** The fewest known words that cover the most letters. */
+function bestCover(spelling: string): Part[] {
+  const costs: number[] = new Array<number>(spelling.length + 1).fill(0);
+  const chosen: (Word | undefined)[] = new Array<undefined>(spelling.length).fill(undefined);
+  const index = partsByOpening();
+
+  for (let at = spelling.length - 1; at >= 0; at -= 1) {
+    let best = LEFTOVER_COST + (costs[at + 1] ?? 0);
+    const candidates = index.get(spelling.slice(at, at + OPENING));
+    for (let next = 0; candidates && next < candidates.length; next += 1) {
+      const word = candidates[next];
+      if (!word || !spelling.startsWith(word.spelling, at)) continue;
+      const cost = (word.isStem ? 0 : PART_COST) + (costs[at + word.spelling.length] ?? 0);
+      if (cost < best) {
+        best = cost;
+        chosen[at] = word;
+      }
+    }
+    costs[at] = best;
+  }
+
+  const parts: Part[] = [];
+  for (let offset = 0; offset < spelling.length;) {
+    const word = chosen[offset];
+    if (word) parts.push({ word, offset });
+    offset += word?.spelling.length ?? 1;
+  }
+  return parts;
+}
+
+/** Takes apart a German compound ("Magermilchpulver") or words that a photo ran together ("wheypowder"). */
+export function splitCompound(spelling: string): Split {
+  const parts = bestCover(spelling);
+  const isWhole =
+    parts.length > 0 &&
+    /^\d*$/.test(spelling.slice(0, parts[0]?.offset)) &&
+    parts.every(({ word, offset }, at) => {
+      const joint = spelling.slice(offset + word.spelling.length, parts[at + 1]?.offset);
+      // A short word with an ending is usually another word: "coder" is not cod.
+      return word.warns && !word.isStem ? /^s?\d*$/.test(joint) : JOINT.test(joint);
+    });
+  return { parts, isWhole };
+}

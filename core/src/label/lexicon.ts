@@ -1,0 +1,153 @@
+import { foldText } from '../text';
+import { CUES, EVERYDAY_WORDS, SUBJECTS, type Subject, type TermLanguage, type Terms } from '../vocabulary';
+import { keyOf } from './tokens';
+
+export type Sense = Exclude<keyof Subject, 'groupNames'>;
+
+/** One term of the vocabulary, at the end of its path through the phrase tree. */
+export interface Entry {
+  subject: string;
+  isCue: boolean;
+  sense: Sense;
+  language: TermLanguage;
+  /** The term as the table writes it, for telling Vietnamese words apart by their accents. */
+  written: string;
+  needs: 'nothing' | 'language' | 'accents';
+}
+
+export interface PhraseNode {
+  entries?: Entry[];
+  next?: Map<string, PhraseNode>;
+}
+
+export interface Word {
+  spelling: string;
+  /** Undefined if several languages share the word. */
+  language: TermLanguage | undefined;
+  /** Names something that products are made of, unlike "and" or "pack". */
+  isIngredient: boolean;
+  /** Raises a warning by itself. */
+  warns: boolean;
+  /** Counts even inside a word whose other parts are unknown. */
+  isStem: boolean;
+  /** A misread word may be corrected to this one. */
+  isTarget: boolean;
+  /** May be one part of a compound. */
+  isPart: boolean;
+}
+
+export interface Lexicon {
+  phrases: PhraseNode;
+  /** By key. */
+  words: Map<string, Word>;
+}
+
+const STEM_LENGTH = 7;
+const FLAGS = /[*?!]/g;
+const SENSES: Sense[] = ['lookalikes', 'exempt', 'unspecified', 'names', 'foodNames'];
+
+const byLanguage = (terms: Terms = {}) => Object.entries(terms) as [TermLanguage, string][];
+
+function addWord(words: Lexicon['words'], spelling: string, language: TermLanguage): Word {
+  const key = keyOf(spelling);
+  let word = words.get(key);
+  if (!word) {
+    word = { spelling, language, isIngredient: false, warns: false, isStem: false, isTarget: false, isPart: false };
+    words.set(key, word);
+  } else if (word.language !== language) {
+    word.language = undefined;
+    if (spelling.length < word.spelling.length) word.spelling = spelling;
+  }
+  if (language !== 'vi' && spelling.length > 2) word.isPart = true;
+  return word;
+}
+
+function addPath(node: PhraseNode, choices: string[][], depth: number, entry: Entry): void {
+  const keys = choices[depth];
+  if (!keys) {
+    (node.entries ??= []).push(entry);
+    return;
+  }
+  node.next ??= new Map();
+  for (const key of keys) {
+    let child = node.next.get(key);
+    if (!child) node.next.set(key, (child = {}));
+    addPath(child, choices, depth + 1, entry);
+  }
+}
+
+function addTerm({ phrases, words }: Lexicon, folded: string, entry: Entry): void {
+  const positions = folded.replace(FLAGS, '').split(' ');
+  const isName = !entry.isCue && entry.sense !== 'lookalikes';
+  const standsAlone = positions.length === 1;
+
+  const choices = positions.map((position) =>
+    position.split('/').map((spelling) => {
+      if (spelling.charAt(0) < 'a') return spelling;
+      const word = addWord(words, spelling, entry.language);
+      if (entry.needs !== 'nothing' && standsAlone) word.language = undefined;
+      if (isName && standsAlone) word.isIngredient = word.warns = true;
+      if (entry.needs === 'nothing' && entry.language !== 'vi') {
+        // A guess may add a warning, but never the "free" that takes one away.
+        word.isTarget ||= entry.language !== 'other' && (standsAlone ? isName : !entry.subject.startsWith('deny'));
+        word.isStem ||= standsAlone && isName && (spelling.length >= STEM_LENGTH || folded.endsWith('*'));
+      }
+      return keyOf(spelling);
+    }),
+  );
+  addPath(phrases, choices, 0, entry);
+}
+
+export const splitTerms = (list: string): string[] => list.trim().split(/\s*,\s*/);
+
+function addSubject(lexicon: Lexicon, subject: string, table: Subject, isCue: boolean): void {
+  for (const sense of SENSES) {
+    for (const [language, list] of byLanguage(table[sense])) {
+      const written = splitTerms(list);
+      splitTerms(foldText(list).replace(/['-]/g, ' ')).forEach((term, index) => {
+        const needs = term.endsWith('!') ? 'accents' : term.endsWith('?') ? 'language' : 'nothing';
+        addTerm(lexicon, term, { subject, isCue, sense, language, needs, written: written[index] ?? term });
+      });
+    }
+  }
+}
+
+function addEverydayWords({ words }: Lexicon, terms: Terms, isIngredient: boolean): void {
+  for (const [language, list] of byLanguage(terms)) {
+    for (const spelling of foldText(list).trim().split(/\s+/)) {
+      addWord(words, spelling, language).isIngredient ||= isIngredient;
+    }
+  }
+}
+
+export function buildLexicon(): Lexicon {
+  const built: Lexicon = { phrases: {}, words: new Map() };
+  for (const [id, subject] of Object.entries(SUBJECTS)) addSubject(built, id, subject, false);
+  for (const [id, cue] of Object.entries(CUES)) addSubject(built, id, cue, true);
+  addEverydayWords(built, EVERYDAY_WORDS.ingredients, true);
+  addEverydayWords(built, EVERYDAY_WORDS.others, false);
+  return built;
+}
+
+/** Makes a value on first use, so that starting the app does not pay for it. */
+export function once<T>(make: () => T): () => T {
+  let made: T | undefined;
+  return () => (made ??= make());
+}
+
+export const lexicon = once(buildLexicon);
+
+export const wordOf = (key: string): Word | undefined => lexicon().words.get(key);
+
+/** The lexicon's words that `keysOf` files under each key. */
+export function indexWords(keysOf: (word: Word) => string[]): Map<string, Word[]> {
+  const index = new Map<string, Word[]>();
+  for (const word of lexicon().words.values()) {
+    for (const key of keysOf(word)) {
+      const filed = index.get(key);
+      if (filed) filed.push(word);
+      else index.set(key, [word]);
+    }
+  }
+  return index;
+}

@@ -1,0 +1,80 @@
+import { foldText } from '../text';
+
+export interface Token {
+  kind: 'word' | 'number' | 'mark';
+  /** What the vocabulary is looked up by: a word folded and in the singular, or one of `; . : ( ) - & %`. */
+  key: string;
+  /** Folded, but as spelt. */
+  spelling: string;
+  /** As printed. */
+  written: string;
+  start: number;
+  end: number;
+  /** What stands between this token and the one before: spaces, a hyphen, a line break. */
+  gap: string;
+  /** The reader's guess at a misread word. */
+  guessed: boolean;
+}
+
+const LETTER = String.raw`a-zA-Z\u00c0-\u00d6\u00d8-\u00f6\u00f8-\u02af\u0300-\u1fff\u3040-\ud7ff\ufb00-\ufdff\uff21-\uff5a`;
+const NUMBER = String.raw`\d+(?:[.,]\d{1,2})?(?![\d${LETTER}])`;
+// A photo turns "l" and "i" into "|" and "!".
+const WORD = String.raw`[\d${LETTER}]+(?:[|!][${LETTER}]+)*`;
+const MARK = String.raw`[,;.:()[\]{}&%!?/+|•·●…–—，、。]|-(?<=[\s%)]-)`;
+const TOKEN = new RegExp(`(${NUMBER})|(${WORD})|${MARK}`, 'g');
+
+const MARK_KEYS: Record<string, string> = {
+  ...{ '.': '.', '!': '.', '?': '.', '…': '.', '。': '.', ':': ':', '%': '%' },
+  ...{ '(': '(', '[': '(', '{': '(', ')': ')', ']': ')', '}': ')' },
+  ...{ '-': '-', '–': '-', '—': '-', '&': '&', '+': '&', '/': '&' },
+};
+export const SEPARATOR = ';';
+
+/** Drops a plural ending. The result need not be a word: it only has to be the same for both forms. */
+export function keyOf(spelling: string): string {
+  if (spelling.length < 4) return spelling;
+  const word = spelling.endsWith('s') && !spelling.endsWith('ss') ? spelling.slice(0, -1) : spelling;
+  if (word.length < 5 || !word.endsWith('e')) return word;
+  if (word.endsWith('ie')) return `${word.slice(0, -2)}y`;
+  return /(?:o|ch|sh|x)e$/.test(word) ? word.slice(0, -1) : word;
+}
+
+export function wordToken(spelling: string, written: string, start: number, end: number, gap: string): Token {
+  return { kind: 'word', key: keyOf(spelling), spelling, written, start, end, gap, guessed: false };
+}
+
+const signToken = (kind: Token['kind'], key: string, written: string, start: number, gap: string): Token => ({
+  kind,
+  key,
+  spelling: key,
+  written,
+  start,
+  end: start + written.length,
+  gap,
+  guessed: false,
+});
+
+export const startsLine = (token: Token): boolean => token.gap.length > 0 && /[\n\r]/.test(token.gap);
+
+export function tokenise(text: string): Token[] {
+  const tokens: Token[] = [];
+  // In a list with no commas, the line breaks separate the ingredients.
+  const onePerLine = text.includes('\n') && !/[,;•]/.test(text);
+  let previousEnd = 0;
+
+  TOKEN.lastIndex = 0;
+  for (let found = TOKEN.exec(text); found; found = TOKEN.exec(text)) {
+    const written = found[0];
+    const start = found.index;
+    const gap = text.slice(previousEnd, start);
+    previousEnd = start + written.length;
+
+    if (onePerLine && found[2] && gap.includes('\n') && !gap.includes('-') && tokens.at(-1)?.kind === 'word') {
+      tokens.push(signToken('mark', '-', '', start, ''));
+    }
+    if (found[2]) tokens.push(wordToken(foldText(written), written, start, previousEnd, gap));
+    else if (found[1]) tokens.push(signToken('number', written, written, start, gap));
+    else tokens.push(signToken('mark', MARK_KEYS[written] ?? SEPARATOR, written, start, gap));
+  }
+  return tokens;
+}

@@ -1,0 +1,10 @@
+export { assess } from './assess';
+export * from './display';
+export * from './judgeMember';
+export { isReadableText, readProduct } from './readProduct';
+export * from './ruleList';
+export * from './rules/limitList';
+export * from './rules/nutrientLimits';
+export * from './rules/substanceRules';
+export * from './sources';
+export type * from './types';
