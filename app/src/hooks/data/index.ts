@@ -1,0 +1,4 @@
+export * from './queryClient';
+export * from './useAccount';
+export * from './useKnownProduct';
+export * from './useStoreQuery';

@@ -1,0 +1,10 @@
+export type { Change } from '../sync/changes';
+export type { Topic } from '../sync/draft';
+export type { CachedProduct } from '../sync/productCache';
+export type { Account } from './account';
+export type { ConflictChoice } from './family';
+export type { NewPurchase, PurchaseRow } from './journal';
+export type { PageRequest, RowPage } from './lists';
+export type { Lookup, LookupHints } from './products';
+export type { NewScan, ScanRow } from './scans';
+export type { Problem, Snapshot, SyncStatus } from './snapshot';
