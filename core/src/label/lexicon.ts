@@ -1,5 +1,14 @@
 import { foldText } from '../text';
-import { CUES, EVERYDAY_WORDS, SUBJECTS, type Subject, type TermLanguage, type Terms } from '../vocabulary';
+import {
+  CUES,
+  EVERYDAY_WORDS,
+  FOREIGN_WORDS,
+  READ_LANGUAGES,
+  SUBJECTS,
+  type Subject,
+  type TermLanguage,
+  type Terms,
+} from '../vocabulary';
 import { keyOf } from './tokens';
 
 export type Sense = Exclude<keyof Subject, 'groupNames'>;
@@ -83,9 +92,9 @@ function addTerm({ phrases, words }: Lexicon, folded: string, entry: Entry): voi
 
   const choices = positions.map((position) =>
     position.split('/').map((spelling) => {
-      if (spelling.charAt(0) < 'a') return spelling;
+      if (spelling.charAt(0) < 'a' || /^e\d/.test(spelling)) return spelling;
       const word = addWord(words, spelling, entry.language);
-      if (entry.needs !== 'nothing' && standsAlone) word.language = undefined;
+      if (entry.needs !== 'nothing' && standsAlone && entry.language !== 'vi') word.language = undefined;
       if (isName && standsAlone) word.isIngredient = word.warns = true;
       if (entry.needs === 'nothing' && entry.language !== 'vi') {
         // A guess may add a warning, but never the "free" that takes one away.
@@ -112,11 +121,9 @@ function addSubject(lexicon: Lexicon, subject: string, table: Subject, isCue: bo
   }
 }
 
-function addEverydayWords({ words }: Lexicon, terms: Terms, isIngredient: boolean): void {
-  for (const [language, list] of byLanguage(terms)) {
-    for (const spelling of foldText(list).trim().split(/\s+/)) {
-      addWord(words, spelling, language).isIngredient ||= isIngredient;
-    }
+function addPlainWords({ words }: Lexicon, list: string, language: TermLanguage, isIngredient: boolean): void {
+  for (const spelling of foldText(list).trim().split(/\s+/)) {
+    addWord(words, spelling, language).isIngredient ||= isIngredient;
   }
 }
 
@@ -124,8 +131,11 @@ export function buildLexicon(): Lexicon {
   const built: Lexicon = { phrases: {}, words: new Map() };
   for (const [id, subject] of Object.entries(SUBJECTS)) addSubject(built, id, subject, false);
   for (const [id, cue] of Object.entries(CUES)) addSubject(built, id, cue, true);
-  addEverydayWords(built, EVERYDAY_WORDS.ingredients, true);
-  addEverydayWords(built, EVERYDAY_WORDS.others, false);
+  for (const language of READ_LANGUAGES) {
+    addPlainWords(built, EVERYDAY_WORDS[language].ingredients, language, true);
+    addPlainWords(built, EVERYDAY_WORDS[language].others, language, false);
+  }
+  addPlainWords(built, FOREIGN_WORDS, 'other', false);
   return built;
 }
 

@@ -89,7 +89,14 @@ export function readLabel(stored: string, category: Category = 'food'): Reading 
     }
   });
 
-  return { ...text, mentions, languages, readability: tooLong ? 'too_long' : readabilityOf(tokens, cues) };
+  return {
+    ...text,
+    mentions,
+    languages,
+    readability: tooLong
+      ? 'too_long'
+      : readabilityOf({ text: plain.text, tokens, cues, names, statements: text.statements }),
+  };
 }
 
 /** Finds a member's own words, given as keys, where they stand whole. */

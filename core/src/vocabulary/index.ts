@@ -1,32 +1,27 @@
+import { ADDITIVE_FAMILIES } from './additiveFamilies';
+import { ADDITIVE_NAMES } from './additiveNames';
+import { ALLERGEN_SUBJECTS } from './allergens';
+import { FOOD_SUBSTANCES } from './foodSubstances';
+import { OTHER_FOODS } from './otherFoods';
+import { RESTRICTED_SUBSTANCES } from './restrictedSubstances';
 import type { Subject } from './types';
-export type * from './types';
-const n = (en: string): Subject => ({ names: { en } });
-export const SUBJECTS: Record<string, Subject> = {
-  peanut: n('peanut'),
-  tree_nuts: n('nut, hazelnut, almond, cashew, noisette'),
-  seafood: n('crustacean, mollusc, shrimp'),
-  fish: n('fish'),
-  gluten: n('gluten, wheat, barley'),
-  milk: n('milk, whey, lait'),
-  egg: n('egg'),
-  soy: n('soy, soya, soybean, soja'),
-  sesame: n('sesame'),
-  retinoids: n('retinol, retinyl'),
+
+export * from './additiveFamilies';
+export { ADDITIVE_ROLE_WORDS } from './additiveNames';
+export * from './cues';
+export * from './everyday';
+export * from './typedWords';
+export * from './types';
+
+const NAMED_SUBJECTS = {
+  ...ALLERGEN_SUBJECTS,
+  ...ADDITIVE_FAMILIES,
+  ...FOOD_SUBSTANCES,
+  ...RESTRICTED_SUBSTANCES,
+  ...OTHER_FOODS,
 };
-export type SubjectId = string;
-export type AdditiveFamily = string;
-export const ADDITIVE_FAMILIES: Record<string, { codes: string[] }> & Record<string, never> = {};
-export const familiesOf = (_subject: string): string[] => [];
-export const CUES: Record<string, Subject> = { precaution: n('may contain'), denyPrevious: n('free') };
-export const EVERYDAY_WORDS = {
-  ingredients: { en: 'sugar salt water oil flour cocoa rice aqua glycerin sucre' },
-  others: { en: 'and' },
-};
-export const ADDITIVE_ROLE_WORDS = 'colour';
-export const LINK_WORDS = { and: new Set(['and']), or: new Set(['or']), filler: new Set(['any']) };
-export const TYPED_FILLER_WORDS = 'allergy';
-export const TYPED_CONDITIONS = {
-  diabetes: { en: 'diabetes' },
-  coeliac: { en: 'coeliac' },
-  allergy: { en: 'allergy' },
-};
+
+export type SubjectId = keyof typeof NAMED_SUBJECTS;
+
+/** Everything that the reader can find, by its id or its additive number. */
+export const SUBJECTS: Record<string, Subject> = { ...NAMED_SUBJECTS, ...ADDITIVE_NAMES };

@@ -1,0 +1,49 @@
+import type { Subject } from '../types';
+
+/** Wheat, barley and rye. Oats have a rule of their own, so they are a subject of their own. */
+export const gluten: Subject = {
+  names: {
+    en: `gluten*, wheat*, wholewheat, wholemeal, spelt, kamut, khorasan, einkorn, emmer, farro, freekeh, durum, semolina, couscous, bulgur, bulghur, burghul, seitan, triticale, barley*, rye, graham flour, atta?, maida, sooji, suji, matzo, panko, breadcrumb, bread crumb, rusk, malt extract/vinegar/flour/syrup, enriched/bleached/unbleached/plain/white/bread flour, all purpose flour, self raising/rising flour`,
+    fr: `blé, froment, épeautre, engrain, orge, seigle, boulgour, boulghour, chapelure`,
+    de: `weizen*, dinkel*, gerste*, roggen*, grünkern, graupen, paniermehl, semmelbrösel`,
+    es: `trigo, espelta, cebada, centeno, cuscús, pan rallado`,
+    it: `glutine, frumento, grano?, grano duro/tenero, di grano, semola, orzo, segale, pangrattato`,
+    vi: `lúa/bột/mầm/sợi mì, lúa/bột mỳ, lúa/đại mạch, mì căn`,
+    inci: `triticum, hordeum, secale, wheatgerm`,
+    other: `cevada, centeio, tarwe*, gerst*, rogge*, pszen*, jęczmie*, żytni*, gandum, terigu`,
+  },
+  exempt: {
+    en: `wheat glucose/dextrose/maltodextrin, barley glucose, syrup/dextrose/maltodextrin ( wheat ), syrup/dextrose/maltodextrin ( from wheat ), glucose syrup from wheat`,
+    fr: `glucose/dextrose/maltodextrine/fructose de blé, glucose/dextrose/maltodextrine ( blé )`,
+    de: `weizen glukose/dextrose, glukosesirup/dextrose ( weizen )`,
+    es: `glucosa/dextrosa/maltodextrina de trigo`,
+    it: `glucosio/destrosio di frumento/grano`,
+  },
+  unspecified: {
+    en: `malt, malted, soy/soya sauce`,
+    de: `malz*`,
+    es: `malta`,
+    it: `malto`,
+    vi: `mạch nha, mì!`,
+  },
+  lookalikes: {
+    en: `buckwheat, buck wheat, corn/maize/rice gluten/semolina/malt/couscous, rice malt extract/syrup, malto dextrin, for allergens including cereals containing gluten, for allergens ; including cereals containing gluten, for allergens ( including cereals containing gluten`,
+    fr: `blé noir, malt de riz, malto dextrine`,
+    de: `buchweizen, buch weizen`,
+    es: `trigo sarraceno, sémola de maíz/arroz, en grano, de grano, grano de/entero`,
+    it: `grano saraceno/turco, di grano saraceno/turco, semola di mais/riso, malto di riso/mais`,
+    vi: `khoai/củ mì, mì chính`,
+  },
+  groupNames: { en: `gluten, coeliac, celiac`, vi: `gluten` },
+};
+
+export const oats: Subject = {
+  names: {
+    en: `oat, oatmeal, oatflake, oatbran, oatcake`,
+    fr: `avoine`,
+    de: `hafer*`,
+    es: `avena`,
+    vi: `yến mạch`,
+    other: `aveia, haver*, owsian*`,
+  },
+};

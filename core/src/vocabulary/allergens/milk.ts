@@ -1,0 +1,35 @@
+import type { Subject } from '../types';
+
+export const milk: Subject = {
+  names: {
+    en: `milk*, dairy, buttermilk, butterfat, butteroil, ghee, whey*, casein*, caseinate, lactose, lactalbumin, lactoglobulin, lactoferrin, colostrum, curd, yogurt, yoghurt, yogourt, kefir, skyr, quark, labneh, khoa, half and/& half, dulce de leche,
+cheese*, cheddar, mozzarella, parmesan, parmigiano, grana padano, pecorino, romano cheese, provolone, asiago, fontina, gorgonzola, mascarpone, ricotta, burrata, scamorza, taleggio, stracchino, emmental, emmentaler, gruyère, gouda, edam, maasdam, brie, camembert, roquefort, stilton, feta, halloumi, paneer, manchego, havarti, colby, monterey jack, muenster, neufchatel, red leicester, wensleydale, cotija`,
+    fr: `lait, laitier, laitière, lacté, lactée, lactosérum, babeurre, caséine, fromage, fromagère, yaourt, comté, reblochon, raclette, beaufort, cantal, mimolette, tomme, chantilly`,
+    de: `milch*, molke*, sahne*, rahm*, käse*, kaese*, joghurt, jogurt, schmand, topfen, laktose, kasein*, butterreinfett, butterschmalz`,
+    es: `leche, lácteo, láctea, lactosa, lactosuero, suero, caseína, caseinato, mantequilla, nata, mazada, queso, requesón, cuajada, yogur`,
+    it: `latte, latticello, latticini, lattiero, lattosio, siero, caseinati, panna, formaggio, formaggi`,
+    vi: `sữa, bơ, phô/pho mai/mát, phomai, kem tươi/béo, váng sữa`,
+    inci: `lac?, lactis proteinum/lipida, butyrum`,
+    other: `leite, manteiga, queijo, iogurte, requeijão, melk*, kaas*, boter, roomboter, slagroom, weipoeder, wei eiwit, mlek*, mlecz*, masło, śmietan*, serwatk*, laktoza, twaróg, susu, mjölk*, mælk*, maito*, mléko, lapte, süt, молок*, молоч*`,
+  },
+  foodNames: { en: `butter, cream`, fr: `beurre, crème`, es: `crema de leche, crema ácida/agria`, it: `burro` },
+  exempt: { en: `lactitol` },
+  unspecified: { en: `custard, creamer`, fr: `béchamel`, it: `besciamella`, vi: `kem!` },
+  lookalikes: {
+    en: `coconut/coco/almond/soy/soya/oat/rice/cashew/hazelnut/nut/hemp/pea/plant/vegan/soybean milk/cream/yogurt/yoghurt/cheese,
+cocoa/cacao/coco/coca/shea/peanut/nut/almond/cashew/hazelnut/pistachio/pecan/walnut/macadamia/coconut/seed/kernel/sunflower/sesame/soy/mango/apple/fruit/illipe/kokum/sal/cupuacu/vegan butter,
+butter bean/lettuce/squash, butternut, butterfly, butterhead, buttercup, butterscotch, milk thistle, coconutmilk, soymilk, oatmilk, cream of tartar/coconut/wheat/rice, cream style, cream soda, bean/soy/soya/soybean curd, body/cleansing/sun milk, non dairy creamer`,
+    fr: `lait/crème de/d coco/soja/riz/amande/avoine/noisette/cajou, lait/crème de noix de coco, beurre de/d cacao/karité/cacahuète/arachide/amande/coco/cajou/noisette, beurre cacao, crème de cassis/marron/tartre/mûre/pruneaux/vinaigre/sésame/menthe, crème balsamique, haricot beurre, lait corporel/démaquillant/solaire/hydratant, laitue, laitance`,
+    de: `kokos/kokosnuss/soja/hafer/mandel/reis milch/sahne/joghurt/creme, kakao/shea/erdnuss/mandel butter, kakaobutter, milchsäure, milchsauer, milchsaeure, milch säure, leberkäse, fleischkäse, rahmen, butterpilz, butternuss`,
+    es: `leche de coco/soja/soya/almendra/arroz/avena, mantequilla de cacao/maní/cacahuete/cacahuate/almendra, nata de coco, dientes de leche`,
+    it: `latte di cocco/soia/mandorla/mandorle/riso/avena, burro di/d cacao/arachidi/karité/mandorle/cocco, burro cacao, latte detergente/corpo`,
+    vi: `sữa dừa/gạo/hạt/tắm, sữa đậu nành, sữa hạnh nhân, sữa yến mạch, sữa ong chúa, sữa rửa mặt, vú sữa, bơ ca cao, bơ cacao/lạc, bơ đậu phộng, bơ thực vật, bơ hạt mỡ, quả/trái bơ, kem dừa`,
+    inci: `lac resin/dye, gum lac`,
+    other: `leite de coco, manteiga de cacau, melkzuur, kokosmelk, mlekowy, mlekowego`,
+  },
+  groupNames: {
+    en: `milk, dairy, cow milk, cow's milk, milk protein, cow's milk protein, lactose, cmpa`,
+    fr: `lait`,
+    vi: `sữa, sữa bò, đạm sữa bò, đạm bò`,
+  },
+};
