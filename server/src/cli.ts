@@ -1,5 +1,6 @@
 import { Command } from 'commander';
 import { SetupError } from './errors';
+import { OPERATOR_COMMANDS } from './operator/commands';
 import { closeOnSignal, startServer } from './start';
 
 const program = new Command('ingredient-scanner').description(
@@ -16,6 +17,8 @@ program
     // Production's output is JSON lines, where Fastify has logged the address.
     if (mode !== 'production') console.log(`Ingredient Scanner is running in ${mode} mode at ${server.url}`);
   });
+
+for (const command of OPERATOR_COMMANDS) program.addCommand(command);
 
 try {
   await program.parseAsync();

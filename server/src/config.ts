@@ -39,8 +39,9 @@ const settingsSchema = z.object({
     .pipe(z.array(z.string().regex(/^([0-9a-f]{2}:){31}[0-9a-f]{2}$/i, 'must be SHA-256 fingerprints, as AB:CD:…')))
     .default([]),
   OFF_BASE_URL: httpUrl.optional(),
-  OFF_READS_PER_MINUTE: count.default(15),
-  OFF_SEARCHES_PER_MINUTE: count.default(10),
+  OFF_READS_PER_MINUTE: count.optional(),
+  OFF_SEARCHES_PER_MINUTE: count.optional(),
+  OFF_TIMEOUT_MS: count.default(4000),
   OFF_CONTACT_EMAIL: z.email().optional(),
   AI_BASE_URL: httpUrl.optional(),
   AI_MODEL: z.string().default('default'),
@@ -52,6 +53,9 @@ export const SETTING_NAMES = Object.keys(settingsSchema.shape);
 
 const LOOPBACK_HOSTS = ['127.0.0.1', '::1', 'localhost'];
 const PRODUCTION_REQUESTS_PER_MINUTE = 6000;
+/** Open Food Facts allows this many calls a minute from one address. The stand-in has no limit to respect. */
+const PROVIDER_BUDGET = { reads: 15, searches: 10 };
+const STAND_IN_BUDGET = { reads: 6000, searches: 6000 };
 
 /** What is wrong with settings that are each valid by themselves. */
 function conflictsIn(settings: Settings): string[] {
@@ -72,6 +76,7 @@ function conflictsIn(settings: Settings): string[] {
       'Production is HTTPS only: set TLS_CERT_FILE and TLS_KEY_FILE, or TRUSTED_PROXIES',
     );
     demand(settings.PUBLIC_URL?.startsWith('https://'), 'PUBLIC_URL is needed in production, starting with https://');
+    demand(settings.OFF_CONTACT_EMAIL, 'OFF_CONTACT_EMAIL is needed in production: Open Food Facts asks who calls it');
     demand(!settings.LISTEN_ON_LAN, 'LISTEN_ON_LAN is plain HTTP, so production does not allow it');
   } else {
     demand(
@@ -88,6 +93,8 @@ function toConfig(settings: Settings) {
   const { TLS_CERT_FILE, TLS_KEY_FILE, SMTP_URL, MAIL_FROM } = settings;
   // Neither plain HTTP on a network nor the demo's fixed code may reach real accounts by accident.
   const throwAwayData = settings.LISTEN_ON_LAN || (isDemo && !settings.DATA_DIR && !settings.DATABASE_URL);
+  const usesStandIn = isDemo && !settings.OFF_BASE_URL;
+  const budget = usesStandIn ? STAND_IN_BUDGET : PROVIDER_BUDGET;
 
   return {
     mode: settings.APP_MODE,
@@ -112,10 +119,11 @@ function toConfig(settings: Settings) {
     },
     foodDatabase: {
       /** When true, `startServer` starts the stand-in and puts its address in `baseUrl`. */
-      standIn: isDemo && !settings.OFF_BASE_URL,
+      standIn: usesStandIn,
       baseUrl: settings.OFF_BASE_URL ?? 'https://world.openfoodfacts.org',
-      readsPerMinute: settings.OFF_READS_PER_MINUTE,
-      searchesPerMinute: settings.OFF_SEARCHES_PER_MINUTE,
+      readsPerMinute: settings.OFF_READS_PER_MINUTE ?? budget.reads,
+      searchesPerMinute: settings.OFF_SEARCHES_PER_MINUTE ?? budget.searches,
+      timeoutMs: settings.OFF_TIMEOUT_MS,
       contactEmail: settings.OFF_CONTACT_EMAIL,
     },
     ai: {

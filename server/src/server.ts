@@ -2,11 +2,15 @@ import { readFileSync } from 'node:fs';
 import Fastify, { type FastifyServerOptions } from 'fastify';
 import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import { accountRoutes } from './account/routes';
-import { signInRoutes, signOutRoutes } from './auth/routes';
+import { analysisRoutes } from './analysis/routes';
+import { associationRoutes } from './auth/relyingParty';
+import { credentialRoutes, signInRoutes } from './auth/routes';
 import { requirePremium, requireSignIn } from './auth/sessions';
+import { billingRoutes } from './billing/routes';
 import type { Config } from './config';
 import type { Context } from './context';
 import { sweepExpiredRows } from './database/expiry';
+import { dataReportRoutes } from './dataReports/routes';
 import { ApiError, SetupError } from './errors';
 import { sendError } from './http/errorHandler';
 import { loggerOptions } from './http/logging';
@@ -15,11 +19,26 @@ import { protect } from './http/security';
 import { statusRoutes } from './http/statusRoutes';
 import type { App, Routes } from './http/types';
 import { serveWebApp } from './http/webApp';
+import { journalRoutes } from './journal/routes';
+import { productNotesRoutes } from './productNotes/routes';
+import { productRoutes } from './products/routes';
 import { profileRoutes } from './profiles/routes';
+import { reportRoutes } from './reports/routes';
+import { scanRoutes } from './scans/routes';
 
-const PUBLIC_ROUTES: Routes[] = [statusRoutes, signInRoutes];
-const SIGNED_IN_ROUTES: Routes[] = [signOutRoutes, accountRoutes, profileRoutes];
-const PREMIUM_ROUTES: Routes[] = [];
+const PUBLIC_ROUTES: Routes[] = [statusRoutes, signInRoutes, associationRoutes];
+const SIGNED_IN_ROUTES: Routes[] = [
+  credentialRoutes,
+  accountRoutes,
+  profileRoutes,
+  productRoutes,
+  productNotesRoutes,
+  scanRoutes,
+  analysisRoutes,
+  dataReportRoutes,
+  billingRoutes,
+];
+const PREMIUM_ROUTES: Routes[] = [journalRoutes, reportRoutes];
 
 const BODY_LIMIT_BYTES = 256 * 1024;
 const REQUEST_TIMEOUT_MS = 30_000;

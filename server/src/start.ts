@@ -1,8 +1,10 @@
 import type { AddressInfo } from 'node:net';
+import { startModelStandIn } from './analysis/standIn';
 import { readConfig, type Environment } from './config';
 import { openContext, type Context } from './context';
 import { SetupError } from './errors';
 import type { App } from './http/types';
+import { startFoodDatabaseStandIn } from './products/standIn';
 import { buildServer } from './server';
 
 export interface AssembledServer {
@@ -30,6 +32,8 @@ export async function assembleServer(env: Environment): Promise<AssembledServer>
   };
 
   try {
+    if (config.ai.standIn) config.ai.baseUrl = track(await startModelStandIn()).url;
+    if (config.foodDatabase.standIn) config.foodDatabase.baseUrl = track(await startFoodDatabaseStandIn()).url;
     const context = track(await openContext(config));
     return { app: track(await buildServer(context)), context, close };
   } catch (error) {

@@ -6,6 +6,10 @@ import type { AccountWrite } from '../sync/changes';
 const analysedNotes = ({ db, userId }: AccountWrite) =>
   db.updateTable('product_notes').where('user_id', '=', userId).where('sealed_analysis', 'is not', null);
 
+/** A report is worked out again when it is next asked for. */
+const eraseReports = ({ db, userId }: AccountWrite) =>
+  db.deleteFrom('monthly_reports').where('user_id', '=', userId).execute();
+
 /** An analysis holds for the consent that it was made under. */
 export async function eraseAnalyses(write: AccountWrite): Promise<void> {
   await analysedNotes(write).set({ sealed_analysis: null, revision: write.revision }).execute();
@@ -30,6 +34,7 @@ export async function eraseHealthData(write: AccountWrite): Promise<void> {
     .where('user_id', '=', userId)
     .execute();
   await db.deleteFrom('verdicts').where('user_id', '=', userId).execute();
+  await eraseReports(write);
   await eraseAnalyses(write);
 }
 
@@ -37,6 +42,7 @@ export async function eraseHealthData(write: AccountWrite): Promise<void> {
 export async function eraseMemberHealthData(write: AccountWrite, profileId: string): Promise<void> {
   const { db, sealer, userId, revision } = write;
   await db.deleteFrom('verdicts').where('user_id', '=', userId).where('profile_id', '=', profileId).execute();
+  await eraseReports(write);
 
   const rows = await db
     .selectFrom('product_notes')

@@ -1,31 +1,31 @@
 import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
-import { SqliteAdapter, SqliteDialect } from 'kysely';
+import {
+  SqliteAdapter,
+  SqliteDriver,
+  SqliteIntrospector,
+  SqliteQueryCompiler,
+  type DatabaseConnection,
+  type Dialect,
+  type SqliteDatabase,
+} from 'kysely';
 
 export const sqliteFile = (dataDir: string): string => join(dataDir, 'scanner.sqlite');
 
 const CACHED_STATEMENTS = 500;
+const LOCK_TIMEOUT_MS = 5000;
+const LOCK_POLL_MS = 2;
 
-/** SQLite can roll back a schema change, though Kysely assumes not. This makes a migration all or nothing. */
-class TransactionalAdapter extends SqliteAdapter {
-  override get supportsTransactionalDdl() {
-    return true;
-  }
-}
-
-class Dialect extends SqliteDialect {
-  override createAdapter() {
-    return new TransactionalAdapter();
-  }
-}
-
-export function sqliteDialect(dataDir: string): SqliteDialect {
-  const database = new Sqlite(sqliteFile(dataDir));
+function openFile(file: string): SqliteDatabase {
+  const database = new Sqlite(file);
   database.pragma('journal_mode = WAL');
   // A write that was acknowledged survives a power cut.
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
   database.pragma('secure_delete = ON');
+  // SQLite's own wait for a lock would stop the whole process: see `PatientDriver`.
+  database.pragma('busy_timeout = 0');
 
   // Kysely prepares every query anew, which costs more than a read by key does.
   const statements = new Map<string, Sqlite.Statement>();
@@ -39,6 +39,42 @@ export function sqliteDialect(dataDir: string): SqliteDialect {
     }
     return statement;
   }
-
-  return new Dialect({ database: { prepare, close: () => database.close() } });
+  return { prepare, close: () => database.close() };
 }
+
+const isLocked = (error: unknown) => error instanceof Sqlite.SqliteError && error.code.startsWith('SQLITE_BUSY');
+
+/** Waits for another process's write lock on a timer, and often enough to slip in between an import's batches. */
+class PatientDriver extends SqliteDriver {
+  override async acquireConnection(): Promise<DatabaseConnection> {
+    const connection = await super.acquireConnection();
+    return {
+      streamQuery: (query) => connection.streamQuery(query),
+      async executeQuery(query) {
+        const deadline = performance.now() + LOCK_TIMEOUT_MS;
+        for (;;) {
+          try {
+            return await connection.executeQuery(query);
+          } catch (error) {
+            if (!isLocked(error) || performance.now() > deadline) throw error;
+            await sleep(LOCK_POLL_MS);
+          }
+        }
+      },
+    };
+  }
+}
+
+/** SQLite can roll back a schema change, though Kysely assumes not. This makes a migration all or nothing. */
+class TransactionalAdapter extends SqliteAdapter {
+  override get supportsTransactionalDdl() {
+    return true;
+  }
+}
+
+export const sqliteDialect = (dataDir: string): Dialect => ({
+  createDriver: () => new PatientDriver({ database: openFile(sqliteFile(dataDir)) }),
+  createAdapter: () => new TransactionalAdapter(),
+  createQueryCompiler: () => new SqliteQueryCompiler(),
+  createIntrospector: (db) => new SqliteIntrospector(db),
+});

@@ -1,5 +1,7 @@
 import type { Language } from '@scanner/core/model';
 import type { Kysely } from 'kysely';
+import type { ProductTables } from '../products/tables';
+import type { ReportTables } from '../reports/tables';
 
 // Both databases share these shapes: ids and ISO times are text, and a boolean is 0 or 1.
 //
@@ -80,7 +82,7 @@ export interface DataReportRow extends OwnedRow {
 
 export type DeletableTable = 'profiles' | 'scans' | 'journal_entries';
 
-export interface Tables {
+export interface Tables extends ProductTables, ReportTables {
   users: UserRow;
   sessions: { token_hash: string; user_id: string; created_at: string; expires_at: string };
   sign_in_codes: { email: string; code_hash: string; tries: number; expires_at: string };

@@ -3,6 +3,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import pg from 'pg';
+import { onTestFinished } from 'vitest';
 
 export const postgresUrl = process.env.TEST_DATABASE_URL;
 
@@ -39,4 +40,11 @@ export async function createTestStorage(): Promise<TestStorage> {
       await removeFolder();
     },
   };
+}
+
+/** The settings of an empty database that lasts as long as the running test. */
+export async function storageForTest(): Promise<TestStorage['env']> {
+  const { env, remove } = await createTestStorage();
+  onTestFinished(remove);
+  return env;
 }

@@ -27,6 +27,12 @@ export const addScan = (shopper: Shopper, memberIds: string[], fields = {}) =>
 export const addPurchase = (shopper: Shopper, scanId: string, fields = {}) =>
   ok(shopper.post('/journal', { id: randomUUID(), scanId, quantity: 1, boughtOn: '2026-03-14', ...fields }));
 
+/** Buys enough for a monthly report, and has it stored. */
+export async function addReport(shopper: Shopper, scanId: string) {
+  for (let count = 0; count < 5; count += 1) await addPurchase(shopper, scanId);
+  await ok(shopper.get('/reports/2026-03'));
+}
+
 export const labelOf = (text: string, takenAt = '2026-03-14T09:00:00.000Z') => ({
   text,
   category: 'food',
@@ -43,3 +49,28 @@ export const analysisOf = (profileIds: string[], ingredient: string, analysedAt 
     findings: [{ ingredient, level: 'conflict', explanation: `Avoid ${ingredient}.` }],
   })),
 });
+
+/** Gives a premium, consenting account one of everything, each touched by a peanut allergy and diabetes. */
+export async function fillAccount(shopper: Shopper) {
+  const profile = await addProfile(shopper, {
+    name: 'Bảo Ngọc',
+    birthYear: 1990,
+    allergies: ['peanut'],
+    conditions: ['diabetes'],
+    avoidTerms: ['durian'],
+    pregnant: true,
+  });
+  const notes = { label: labelOf('Rice, groundnuts, salt'), analysis: analysisOf([profile.id], 'arachis') };
+  await ok(shopper.patch(`/product-notes/${PRODUCT_KEY}`, notes, { 'idempotency-key': randomUUID() }));
+  const scan = await addScan(shopper, [profile.id]);
+  const purchase = await addPurchase(shopper, scan.id, {
+    shop: 'Chợ Bến Thành',
+    note: 'For the picnic',
+    knownConflictIds: [profile.id],
+  });
+  const report = await ok(shopper.post('/data-reports', { scanId: scan.id, note: 'The pack says otherwise' }));
+  await ok(shopper.delete(`/scans/${(await addScan(shopper, [profile.id])).id}`));
+  const { receipt } = await ok(shopper.post('/sandbox-store/purchases', { offerId: 'premium-yearly' }));
+  await ok(shopper.post('/billing/receipts', { receipt }));
+  return { profile, scan, purchase, report, receipt };
+}

@@ -17,21 +17,36 @@ export interface Reply {
   headers: Record<string, any>;
 }
 
-export function clientOf(app: App, defaults: Headers = {}) {
-  async function send(method: Method, url: string, payload?: any, headers?: Headers): Promise<Reply> {
+type Send = (method: Method, url: string, payload?: any, headers?: Headers) => Promise<Reply>;
+
+const withVerbs = (send: Send) => ({
+  send,
+  get: (url: string, headers?: Headers) => send('GET', url, undefined, headers),
+  delete: (url: string, headers?: Headers) => send('DELETE', url, undefined, headers),
+  post: (url: string, body?: unknown, headers?: Headers) => send('POST', url, body, headers),
+  put: (url: string, body?: unknown, headers?: Headers) => send('PUT', url, body, headers),
+  patch: (url: string, body?: unknown, headers?: Headers) => send('PATCH', url, body, headers),
+});
+
+/** Calls a server in this process, with no socket. */
+export const clientOf = (app: App, defaults: Headers = {}) =>
+  withVerbs(async (method, url, payload, headers) => {
     const reply = await app.inject({ method, url, payload, headers: { ...defaults, ...headers } });
     const isJson = String(reply.headers['content-type']).includes('json');
     return { status: reply.statusCode, body: isJson ? reply.json() : reply.body, headers: reply.headers };
-  }
-  return {
-    send,
-    get: (url: string, headers?: Headers) => send('GET', url, undefined, headers),
-    delete: (url: string, headers?: Headers) => send('DELETE', url, undefined, headers),
-    post: (url: string, body?: unknown, headers?: Headers) => send('POST', url, body, headers),
-    put: (url: string, body?: unknown, headers?: Headers) => send('PUT', url, body, headers),
-    patch: (url: string, body?: unknown, headers?: Headers) => send('PATCH', url, body, headers),
-  };
-}
+  });
+
+/** Calls a server that is listening. */
+export const httpClient = (origin: string, defaults: Headers = {}) =>
+  withVerbs(async (method, url, payload, headers) => {
+    const reply = await fetch(origin + url, {
+      method,
+      body: JSON.stringify(payload),
+      headers: { ...(payload && { 'content-type': 'application/json' }), ...defaults, ...headers },
+    });
+    const body = reply.status === 204 ? '' : await reply.json();
+    return { status: reply.status, body, headers: Object.fromEntries(reply.headers) };
+  });
 
 export type Client = ReturnType<typeof clientOf>;
 export type Shopper = Client & { userId: string; email: string; token: string };

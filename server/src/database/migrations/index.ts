@@ -1,7 +1,11 @@
 import type { Migration } from 'kysely';
 import * as accounts from './001_accounts';
+import * as catalogue from './002_catalogue';
+import * as reports from './003_reports';
 
 /** Listed here, not read from the folder, because the server ships as one file. They run in the order of their names. */
 export const MIGRATIONS: Record<string, Migration> = {
   '001_accounts': accounts,
+  '002_catalogue': catalogue,
+  '003_reports': reports,
 };
