@@ -1,0 +1,101 @@
+import { isSample, LIMITS, severity, type KnownProduct, type Level, type Product } from '@scanner/core/model';
+import { assess, type Family } from '@scanner/core/verdict';
+import type { Context } from '../../context';
+import { loadKnownProducts } from '../../productNotes/knownProducts';
+import { loadFamily } from '../../profiles/queries';
+import { catalogueKeys } from '../barcodes';
+import { waitForProvider, type Provider } from '../provider';
+import { candidatesOfKind } from './candidates';
+import { countryTagOf } from './countries';
+import { kindsOf } from './kinds';
+import { allergenBits, endOfSafer } from './positions';
+
+interface Wish {
+  userId: string;
+  /** None means the whole family. */
+  memberIds: readonly string[];
+  /** ISO 3166. */
+  country?: string;
+}
+
+interface Search extends Wish {
+  scanned: Product;
+  scannedLevel: Level;
+  family: Family;
+  countryTag?: string;
+}
+
+const WAIT_FOR_SEARCH_MS = 3_000;
+
+/** The allergens that are sure to be a Conflict for someone chosen. Typed ones are left to the rules. */
+function allergensOf({ family: { profiles, healthDataGranted }, memberIds }: Search): number {
+  const chosen = profiles.filter(({ id }) => memberIds.includes(id));
+  const members = chosen.length > 0 ? chosen : profiles;
+  return allergenBits((allergen) => healthDataGranted && members.some(({ allergies }) => allergies.includes(allergen)));
+}
+
+/** A candidate that is safer than the scanned product, and so a Conflict for nobody, with what it is ranked by. */
+function judge(candidate: KnownProduct, { scanned, scannedLevel, family, memberIds }: Search) {
+  const product = candidate.record;
+  if (product?.category !== scanned.category) return [];
+  const assessment = assess(candidate, family, memberIds);
+  if (!assessment?.ingredientsRead || severity(assessment.level) >= severity(scannedLevel)) return [];
+  const likeness = product.categoryTags.filter((tag) => scanned.categoryTags.includes(tag)).length;
+  return [{ product, risk: severity(assessment.level), unknowns: assessment.missingNutrients.length, likeness }];
+}
+
+async function searchCatalogue(context: Context, search: Search): Promise<Product[]> {
+  const { scanned, scannedLevel, userId, countryTag } = search;
+  const unwanted = { allergens: allergensOf(search), fromPosition: endOfSafer(scannedLevel) };
+  const seen = new Set(catalogueKeys(scanned.barcode));
+  const found: Product[] = [];
+
+  for (const kind of kindsOf(scanned)) {
+    const safer: ReturnType<typeof judge> = [];
+    const isEnough = () => found.length + safer.length >= LIMITS.alternatives;
+    for await (const keys of candidatesOfKind(context, kind, { scanned, country: countryTag, unwanted, seen })) {
+      if (keys.length === 0) continue;
+      // The account's own photograph of a label can show a Conflict that the record does not.
+      for (const candidate of (await loadKnownProducts(context, userId, keys)).values())
+        safer.push(...judge(candidate, search));
+      if (isEnough()) break;
+    }
+    safer.sort((a, b) => a.risk - b.risk || b.likeness - a.likeness || a.unknowns - b.unknowns);
+    found.push(...safer.map(({ product }) => product));
+    if (found.length >= LIMITS.alternatives) break;
+  }
+  return found.slice(0, LIMITS.alternatives);
+}
+
+/**
+ * Asks the provider for the closest kind and for the widest, as every hazelnut spread will fail a nut allergy alike.
+ * The question names no allergen, so the provider learns nothing of the family. Says whether anything new came.
+ */
+async function topUp(provider: Provider, { scanned, countryTag, userId }: Search): Promise<boolean> {
+  if (scanned.category !== 'food' || isSample(scanned)) return false;
+  let isNew = false;
+  const fetchKind = async (kind: string) => {
+    if ((await provider.fetchKind(kind, countryTag, userId)) === 'just_now') isNew = true;
+  };
+  const kinds = kindsOf(scanned).filter((_, index, all) => index === 0 || index === all.length - 1);
+  await Promise.all(kinds.map((kind) => waitForProvider(fetchKind(kind), WAIT_FOR_SEARCH_MS)));
+  return isNew;
+}
+
+/** Safer products of the same kind as one that the catalogue holds, the closest kind first. */
+export async function findAlternatives(
+  services: Context & { provider: Provider },
+  key: string,
+  wish: Wish,
+): Promise<Product[]> {
+  const family = await loadFamily(services, wish.userId);
+  const known = (await loadKnownProducts(services, wish.userId, [key])).get(key);
+  const scannedLevel = known && assess(known, family, wish.memberIds)?.level;
+  if (!known?.record || !scannedLevel || scannedLevel === 'suitable') return [];
+
+  const countryTag = wish.country && countryTagOf(wish.country);
+  const search = { ...wish, scanned: known.record, scannedLevel, family, countryTag };
+  const found = await searchCatalogue(services, search);
+  const isThin = found.length < LIMITS.alternatives;
+  return isThin && (await topUp(services.provider, search)) ? searchCatalogue(services, search) : found;
+}

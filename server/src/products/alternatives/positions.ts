@@ -1,0 +1,54 @@
+import { ALLERGENS, type Allergen, type Level } from '@scanner/core/model';
+import { LIMIT_LIST, NUTRIENT_LIMITS, type Findings } from '@scanner/core/verdict';
+import { findingsOf } from '../findings';
+import type { CatalogueRecord } from '../mapping/mapRecord';
+
+// A shelf is sorted by position: by how many families a product would worry, then by its allergens, then by how little
+// known it is. Products alike in the first two form a section, so a search can jump over a family's allergens without
+// reading the products that hold them. A position only guides the search; the rules judge every product that is offered.
+
+/** The grade of worry that makes a product a Caution for everyone. */
+const WORRIES_EVERYONE = 2;
+const ALLERGEN_SETS = 2 ** ALLERGENS.length;
+const SECTION_SIZE = 16;
+
+/** A set of allergens, one bit each. */
+export const allergenBits = (isIn: (allergen: Allergen) => boolean): number =>
+  ALLERGENS.reduce((bits, allergen, index) => (isIn(allergen) ? bits | (1 << index) : bits), 0);
+
+/** 0 if it worries nobody, and 1 if it worries some or its nutrition is unknown. */
+function worryOf(findings: Findings): number {
+  const additives = LIMIT_LIST.filter(({ family }) => findings.subjects.has(family));
+  const isOver = (limit: 'general' | 'stricter', unknown: number) =>
+    NUTRIENT_LIMITS.some((limits) => (findings[limits.nutrient] ?? unknown) > limits[limit]);
+  if (isOver('general', 0) || additives.some(({ limitedFor }) => limitedFor === 'everyone')) return WORRIES_EVERYONE;
+  return isOver('stricter', Infinity) || additives.length > 0 ? 1 : 0;
+}
+
+/** Undefined for a product that can be nobody's alternative. */
+export function positionOf({ product, scans = 0 }: CatalogueRecord): number | undefined {
+  if (product.obsolete || !product.name || !product.ingredientsText) return undefined;
+  const findings = findingsOf(product);
+  if (!findings.ingredientsRead) return undefined;
+  const allergens = allergenBits((allergen) => {
+    const presence = findings.subjects.get(allergen)?.presence;
+    return presence === 'contains' || presence === 'traces';
+  });
+  const fame = Math.min(SECTION_SIZE - 1, Math.floor(Math.log2(Math.max(0, scans) + 1)));
+  return (worryOf(findings) * ALLERGEN_SETS + allergens) * SECTION_SIZE + (SECTION_SIZE - 1 - fame);
+}
+
+const sectionOf = (position: number) => Math.floor(position / SECTION_SIZE);
+
+export const holdsAny = (position: number, allergens: number): boolean => (sectionOf(position) & allergens) !== 0;
+
+/** Where the next section begins that holds none of these allergens. */
+export function nextSectionWithout(position: number, allergens: number): number {
+  let section = sectionOf(position) + 1;
+  while (section & allergens) section += 1;
+  return section * SECTION_SIZE;
+}
+
+/** Where the products end that can be safer than one at this level. */
+export const endOfSafer = (level: Level): number =>
+  (level === 'conflict' ? WORRIES_EVERYONE + 1 : WORRIES_EVERYONE) * ALLERGEN_SETS * SECTION_SIZE;
