@@ -1,6 +1,7 @@
 import { Command } from 'commander';
 import { SetupError } from './errors';
 import { OPERATOR_COMMANDS } from './operator/commands';
+import { importCommand } from './products/importCommand';
 import { closeOnSignal, startServer } from './start';
 
 const program = new Command('ingredient-scanner').description(
@@ -19,6 +20,8 @@ program
   });
 
 for (const command of OPERATOR_COMMANDS) program.addCommand(command);
+
+program.addCommand(importCommand);
 
 try {
   await program.parseAsync();

@@ -16,6 +16,7 @@ import { sendError } from './http/errorHandler';
 import { loggerOptions } from './http/logging';
 import { describeApi } from './http/openApi';
 import { protect } from './http/security';
+import { drainOnClose } from './http/shutdown';
 import { statusRoutes } from './http/statusRoutes';
 import type { App, Routes } from './http/types';
 import { serveWebApp } from './http/webApp';
@@ -61,6 +62,7 @@ export async function buildServer(context: Context): Promise<App> {
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: sendError,
+    return503OnClosing: false,
   };
   const app = Fastify(options).withTypeProvider<ZodTypeProvider>();
 
@@ -71,11 +73,16 @@ export async function buildServer(context: Context): Promise<App> {
   app.setNotFoundHandler(() => {
     throw new ApiError('not_found');
   });
+  // Many HTTP clients name a content type on a request that has no body, which Fastify would refuse.
+  app.addHook('onRequest', async ({ raw: { headers } }) => {
+    if (!Number(headers['content-length']) && !headers['transfer-encoding']) headers['content-type'] = undefined;
+  });
 
   await protect(app, config);
   await describeApi(app);
   await serveWebApp(app, config.webDir);
   sweepExpiredRows(app, context.db);
+  drainOnClose(app, config);
 
   const addAll = async (scope: App, subjects: Routes[]) => {
     for (const addRoutes of subjects) await addRoutes(scope, context);

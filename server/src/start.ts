@@ -58,16 +58,13 @@ export async function startServer(env: Environment): Promise<RunningServer> {
   return { ...server, url: `${tls ? 'https' : 'http'}://${name}:${address.port}` };
 }
 
-const SHUTDOWN_TIMEOUT_MS = 20_000;
-
 /** Closes the server cleanly on Ctrl-C or a service manager's signal. */
-export function closeOnSignal({ app, close }: AssembledServer): void {
+export function closeOnSignal({ close }: AssembledServer): void {
   let isClosing = false;
   const shutDown = () => {
     // npm passes on the Ctrl-C that the terminal has already sent.
     if (isClosing) return;
     isClosing = true;
-    setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS).unref();
     void close().then(() => process.exit(0));
   };
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, shutDown);

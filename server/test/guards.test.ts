@@ -206,3 +206,22 @@ test("another account's ids are refused, and its rows are neither shown nor chan
   await ok(other.delete('/sandbox-store/purchases'));
   expect(await ok(owner.get('/me/export'))).toMatchObject(held);
 });
+
+test('a content type on a request with no body does no harm', async () => {
+  const shopper = await server.signIn();
+  await ok(shopper.post('/auth/passkey/register/options', undefined, JSON_BODY));
+  await ok(shopper.delete('/me', JSON_BODY));
+});
+
+test('requests that race the deletion of their account are refused, and none fails', async () => {
+  const shopper = await server.signIn();
+  const writes = () => [
+    shopper.post('/sandbox-store/purchases', { offerId: 'premium-yearly' }),
+    shopper.post('/auth/passkey/register/options'),
+    shopper.post('/analyse', { ingredients: 'Rice', members: [{ age: 6 }] }),
+    shopper.put('/profiles', { name: 'Minh', birthYear: 1990 }),
+  ];
+  for (const { status } of await Promise.all([...writes(), shopper.delete('/me'), ...writes()])) {
+    expect([200, 204, 401]).toContain(status);
+  }
+});

@@ -21,6 +21,9 @@ test('an entry takes its product and members from the scan, and outlives it', as
 
   await ok(shopper.delete(`/scans/${scan.id}`));
   expect(await ok(shopper.get('/journal'))).toMatchObject({ items: [entry], products: [{ barcode: productKey }] });
+  expect((await ok(shopper.get('/me/export'))).products).toMatchObject([
+    { barcode: productKey, name: expect.stringMatching(/water/i) },
+  ]);
 });
 
 test('buying again works after the scan and the member are gone', async () => {

@@ -1,7 +1,8 @@
 import { API_ERRORS } from '@scanner/core/api';
 import { FIELD_PROBLEMS, isFieldProblem } from '@scanner/core/model';
 import type { FastifyError, FastifyReply, FastifyRequest, FastifySchemaValidationError } from 'fastify';
-import { isOutage } from '../database/open';
+import { accountGone } from '../account/users';
+import { isOrphan, isOutage } from '../database/failures';
 import { ApiError } from '../errors';
 
 const MOST_FIELDS_NAMED = 20;
@@ -22,6 +23,7 @@ function toApiError(error: FastifyError): ApiError {
   if (statusCode === API_ERRORS.too_large.status) return new ApiError('too_large');
   // Fastify's own refusals: broken JSON, an unknown content type, a malformed URL.
   if (statusCode < 500) return new ApiError('invalid_input', { message: error.message });
+  if (isOrphan(error)) return accountGone();
   return new ApiError(isOutage(error) ? 'unavailable' : 'internal');
 }
 

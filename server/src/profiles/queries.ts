@@ -10,6 +10,7 @@ import type { AccountWrite } from '../sync/changes';
 import { absence, findDeleted, isNewRecord } from '../sync/records';
 
 type Member = Pick<Profile, 'name' | 'birthYear' | 'isSelf'>;
+type AccountView = Pick<AccountWrite, 'db' | 'userId'>;
 
 const toProfile = ({ sealer }: Storage, row: ProfileRow): Profile => ({
   id: row.id,
@@ -38,17 +39,17 @@ export async function loadFamily(storage: Storage, userId: string): Promise<Fami
   return { profiles: await listProfiles(storage, userId), healthDataGranted };
 }
 
-export async function listMemberIds({ db, userId }: AccountWrite): Promise<string[]> {
+export async function listMemberIds({ db, userId }: AccountView): Promise<string[]> {
   const rows = await db.selectFrom('profiles').select('id').where('user_id', '=', userId).execute();
   return rows.map(({ id }) => id);
 }
 
 /** Refuses any id that is not a member of this account. A deleted member still is: a device may not know yet. */
-export async function checkMembers(write: AccountWrite, memberIds: readonly string[]): Promise<void> {
-  const living = await listMemberIds(write);
+export async function checkMembers(account: AccountView, memberIds: readonly string[]): Promise<void> {
+  const living = await listMemberIds(account);
   const others = [...new Set(memberIds)].filter((id) => !living.includes(id));
   if (others.length === 0) return;
-  const deleted = await findDeleted(write.db, write.userId, 'profiles', others);
+  const deleted = await findDeleted(account.db, account.userId, 'profiles', others);
   if (deleted.length < others.length) throw new ApiError('unknown_member');
 }
 
