@@ -13,7 +13,7 @@ const lineSchema = z.object({
 
 function describe({ id, text, category }: z.infer<typeof lineSchema>) {
   const label = { text, category: category ?? 'food', name: '', takenAt: '' };
-  const { subjects, ingredientsRead } = readProduct({ productKey: '', label });
+  const { subjects, readings, ingredientsRead } = readProduct({ productKey: '', label });
   const allergens = (...presences: Finding['presence'][]) =>
     ALLERGENS.filter((allergen) => presences.some((presence) => subjects.get(allergen)?.presence === presence));
   return {
@@ -21,10 +21,10 @@ function describe({ id, text, category }: z.infer<typeof lineSchema>) {
     contains: allergens('contains'),
     traces: allergens('traces'),
     possible: allergens('exempt', 'unspecified', 'gluten_free_oats'),
-    additives: [...subjects].flatMap(([code, { presence }]) =>
-      isAdditiveCode(code) && presence === 'contains' ? [code] : [],
-    ),
-    readable: ingredientsRead,
+    additives: [...subjects.keys()].filter(isAdditiveCode),
+    // A list that seems to stop early was still read, but the app gives no Suitable on it to a member who needs it all.
+    readable: ingredientsRead || readings.some(({ reading }) => reading.readability === 'ends_abruptly'),
+    complete: ingredientsRead,
   };
 }
 

@@ -11,6 +11,7 @@ export interface Split {
   isWhole: boolean;
 }
 
+const SHORTEST_COMPOUND = 5;
 const OPENING = 3;
 const partsByOpening = once(() => indexWords((word) => (word.isPart ? [word.spelling.slice(0, OPENING)] : [])));
 
@@ -49,16 +50,27 @@ function bestCover(spelling: string): Part[] {
   return parts;
 }
 
+const mayShareLabel = (a: Word, b: Word) => !a.language || !b.language || a.language === b.language;
+
 /** Takes apart a German compound ("Magermilchpulver") or words that a photo ran together ("wheypowder"). */
 export function splitCompound(spelling: string): Split {
-  const parts = bestCover(spelling);
+  const parts = spelling.length < SHORTEST_COMPOUND ? [] : bestCover(spelling);
   const isWhole =
     parts.length > 0 &&
     /^\d*$/.test(spelling.slice(0, parts[0]?.offset)) &&
     parts.every(({ word, offset }, at) => {
       const joint = spelling.slice(offset + word.spelling.length, parts[at + 1]?.offset);
-      // A short word with an ending is usually another word: "coder" is not cod.
-      return word.warns && !word.isStem ? /^s?\d*$/.test(joint) : JOINT.test(joint);
+      if (!word.warns || word.isStem) return JOINT.test(joint);
+      // A short name with an ending, or beside another language's word, is usually chance: "coder", "pota|ble".
+      return (
+        /^s?\d*$/.test(joint) && (word.spelling.length > 4 || parts.every((other) => mayShareLabel(word, other.word)))
+      );
     });
   return { parts, isWhole };
+}
+
+/** Whether some known word starts with these letters and goes on. */
+export function opensLongerWord(letters: string): boolean {
+  const candidates = partsByOpening().get(letters.slice(0, OPENING)) ?? [];
+  return candidates.some(({ spelling }) => spelling.length > letters.length && spelling.startsWith(letters));
 }

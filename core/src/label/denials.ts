@@ -1,4 +1,5 @@
 import { LINK_WORDS } from '../vocabulary';
+import { wordOf } from './lexicon';
 import type { Match } from './phrases';
 import { SEPARATOR, startsLine, type Token } from './tokens';
 
@@ -20,6 +21,8 @@ interface Text {
   nameStarts: Map<number, number>;
 }
 
+const LONGEST_LEAD_IN = 6;
+
 const keyAt = ({ tokens }: Text, index: number) => tokens[index]?.key ?? '.';
 const isAnd = (key: string) => LINK_WORDS.and.has(key);
 const isOr = (key: string) => LINK_WORDS.or.has(key);
@@ -30,10 +33,20 @@ function skipFillers(text: Text, index: number): number {
   return next;
 }
 
+/** "This product is free from…" is a claim. "Rice flour free from…" is an ingredient, and another may follow. */
+function opensClaim(text: Text, cue: Match): boolean {
+  for (let index = cue.from - 1; index >= cue.from - LONGEST_LEAD_IN; index -= 1) {
+    const key = keyAt(text, index);
+    if (key === '.') return true;
+    if (key === SEPARATOR || wordOf(key)?.isIngredient) break;
+  }
+  return false;
+}
+
 /** "sans gluten", "no milk or egg", "does not contain wheat, milk or sesame" */
 function deniedAfter(text: Text, cue: Match): number[] {
   const takesList = cue.subject === 'denyList';
-  const opensSentence = keyAt(text, cue.from - 1) === '.';
+  const isClaim = opensClaim(text, cue);
   const first = skipFillers(text, takesList && keyAt(text, cue.to) === ':' ? cue.to + 1 : cue.to);
   const firstToken = text.tokens[first];
   if (!firstToken || (!takesList && startsLine(firstToken))) return [];
@@ -43,7 +56,7 @@ function deniedAfter(text: Text, cue: Match): number[] {
   for (let end = text.nameEnds.get(first); end !== undefined;) {
     const afterComma = takesList && keyAt(text, end) === SEPARATOR;
     const link = afterComma ? end + 1 : end;
-    const linked = isOr(keyAt(text, link)) || (isAnd(keyAt(text, link)) && (takesList || opensSentence));
+    const linked = isOr(keyAt(text, link)) || (isAnd(keyAt(text, link)) && isClaim);
     if (!linked && !afterComma) break;
 
     const start = skipFillers(text, linked ? link + 1 : link);
@@ -51,8 +64,7 @@ function deniedAfter(text: Text, cue: Match): number[] {
     if (end === undefined) break;
     names.push(start);
     // Commas alone may be the ingredient list going on. A claim closes with "or", or with its sentence.
-    const closesSentence = keyAt(text, end) === '.' && (opensSentence || (linked && names.length === 2));
-    if (closesSentence || isOr(keyAt(text, link))) certain = names.length;
+    if ((isClaim && keyAt(text, end) === '.') || isOr(keyAt(text, link))) certain = names.length;
     if (linked && isAnd(keyAt(text, link))) break;
   }
   return names.slice(0, certain);

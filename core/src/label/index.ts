@@ -1,4 +1,4 @@
 export { isAdditiveCode } from './additiveNumbers';
-export { once, splitTerms, wordOf } from './lexicon';
+export { buildLexicon, once, splitTerms, wordOf } from './lexicon';
 export type { Readability } from './readability';
 export * from './readLabel';

@@ -2,13 +2,20 @@ import type { TermLanguage } from '../vocabulary';
 import { wordOf } from './lexicon';
 import type { Token } from './tokens';
 
+/** Without their accents, Vietnamese syllables look like any language's scraps, so one or two prove little. */
+const ENOUGH_SYLLABLES = 3;
+const ENOUGH_SHARE = 0.2;
+
 /** The languages that a text shows, each by a word that no other language has. */
 export function languagesOf(tokens: readonly Token[]): Set<TermLanguage> {
   const languages = new Set<TermLanguage>();
-  for (const { key, guessed } of tokens) {
-    const language = key.length > 2 && !guessed ? wordOf(key)?.language : undefined;
-    if (language) languages.add(language);
+  let syllables = 0;
+  for (const token of tokens) {
+    const language = token.key.length > 2 && !token.repair ? wordOf(token.key)?.language : undefined;
+    if (language === 'vi') syllables += hasAccents(token) ? ENOUGH_SYLLABLES : 1;
+    else if (language) languages.add(language);
   }
+  if (syllables >= ENOUGH_SYLLABLES || syllables > tokens.length * ENOUGH_SHARE) languages.add('vi');
   return languages;
 }
 

@@ -41,6 +41,8 @@ export interface Word {
   isStem: boolean;
   /** A misread word may be corrected to this one. */
   isTarget: boolean;
+  /** So frequent on labels that a guess at it is trusted in any language. */
+  isCommon: boolean;
   /** May be one part of a compound. */
   isPart: boolean;
 }
@@ -52,8 +54,10 @@ export interface Lexicon {
 }
 
 const STEM_LENGTH = 7;
-const FLAGS = /[*?!]/g;
-const SENSES: Sense[] = ['lookalikes', 'exempt', 'unspecified', 'names', 'foodNames'];
+const TARGET_LENGTH = 6;
+const NOT_A_WORD = /^(?:[\d():;.&]|e\d)/;
+const FLAGS = /[*?!~]/g;
+const SENSES: Sense[] = ['lookalikes', 'exempt', 'unspecified', 'implied', 'names', 'foodNames'];
 
 const byLanguage = (terms: Terms = {}) => Object.entries(terms) as [TermLanguage, string][];
 
@@ -61,13 +65,21 @@ function addWord(words: Lexicon['words'], spelling: string, language: TermLangua
   const key = keyOf(spelling);
   let word = words.get(key);
   if (!word) {
-    word = { spelling, language, isIngredient: false, warns: false, isStem: false, isTarget: false, isPart: false };
+    word = {
+      spelling,
+      language,
+      isIngredient: false,
+      warns: false,
+      isStem: false,
+      isTarget: false,
+      isCommon: false,
+      isPart: false,
+    };
     words.set(key, word);
   } else if (word.language !== language) {
     word.language = undefined;
     if (spelling.length < word.spelling.length) word.spelling = spelling;
   }
-  if (language !== 'vi' && spelling.length > 2) word.isPart = true;
   return word;
 }
 
@@ -85,25 +97,36 @@ function addPath(node: PhraseNode, choices: string[][], depth: number, entry: En
   }
 }
 
-function addTerm({ phrases, words }: Lexicon, folded: string, entry: Entry): void {
-  const positions = folded.replace(FLAGS, '').split(' ');
-  const isName = !entry.isCue && entry.sense !== 'lookalikes';
-  const standsAlone = positions.length === 1;
+/** What a word may be used for, from one of the terms that it is in. */
+function describeWord(word: Word, entry: Entry, term: string): void {
+  const standsAlone = !term.includes(' ');
+  const isName = standsAlone && !entry.isCue && entry.sense !== 'lookalikes';
+  if (isName) word.isIngredient = word.warns = true;
+  if (entry.language === 'vi') return;
+  if (entry.needs !== 'nothing') {
+    word.language = undefined;
+    return;
+  }
 
-  const choices = positions.map((position) =>
-    position.split('/').map((spelling) => {
-      if (spelling.charAt(0) < 'a' || /^e\d/.test(spelling)) return spelling;
-      const word = addWord(words, spelling, entry.language);
-      if (entry.needs !== 'nothing' && standsAlone && entry.language !== 'vi') word.language = undefined;
-      if (isName && standsAlone) word.isIngredient = word.warns = true;
-      if (entry.needs === 'nothing' && entry.language !== 'vi') {
-        // A guess may add a warning, but never the "free" that takes one away.
-        word.isTarget ||= entry.language !== 'other' && (standsAlone ? isName : !entry.subject.startsWith('deny'));
-        word.isStem ||= standsAlone && isName && (spelling.length >= STEM_LENGTH || folded.endsWith('*'));
-      }
-      return keyOf(spelling);
-    }),
-  );
+  const { length } = word.spelling;
+  word.isPart ||= length > 2;
+  word.isStem ||= isName && (length >= STEM_LENGTH || term.endsWith('*'));
+  if (entry.language === 'other') return;
+  word.isCommon ||= term.endsWith('*') || term.endsWith('~');
+  // A guess may add a warning, but never the "free" that takes one away.
+  const mayBeGuessed = standsAlone ? isName || entry.subject === 'precaution' : !entry.subject.startsWith('deny');
+  word.isTarget ||= mayBeGuessed && (length >= TARGET_LENGTH || word.isCommon);
+}
+
+function addTerm({ phrases, words }: Lexicon, term: string, entry: Entry): void {
+  const keyFor = (spelling: string) => {
+    if (!NOT_A_WORD.test(spelling)) describeWord(addWord(words, spelling, entry.language), entry, term);
+    return keyOf(spelling);
+  };
+  const choices = term
+    .replace(FLAGS, '')
+    .split(' ')
+    .map((position) => position.split('/').map(keyFor));
   addPath(phrases, choices, 0, entry);
 }
 
@@ -123,7 +146,9 @@ function addSubject(lexicon: Lexicon, subject: string, table: Subject, isCue: bo
 
 function addPlainWords({ words }: Lexicon, list: string, language: TermLanguage, isIngredient: boolean): void {
   for (const spelling of foldText(list).trim().split(/\s+/)) {
-    addWord(words, spelling, language).isIngredient ||= isIngredient;
+    const word = addWord(words, spelling, language);
+    word.isIngredient ||= isIngredient;
+    word.isPart ||= language !== 'vi' && language !== 'other' && spelling.length > 2;
   }
 }
 

@@ -1,6 +1,7 @@
-import { indexWords, once, type Word } from './lexicon';
+import { indexWords, once, wordOf, type Word } from './lexicon';
+import { keyOf } from './tokens';
 
-const SHORTEST = 4;
+const SHORT = 4;
 /** From this length on, one wrong letter of any kind hardly ever makes another word. */
 const ANY_SLIP_LENGTH = 7;
 
@@ -10,15 +11,14 @@ const SHAPE = /rn|vv|ii|[015|!]/g;
 const SIMILAR_LETTERS = ['iltj', 'tf', 'ec', 'eo', 'ao', 'uv', 'un', 'vy', 'hb', 'hn', 'gq', 'kx'];
 const THIN_LETTERS = 'ilt';
 
-// One slip leaves either the first two letters or the last two as they were.
-const ends = (spelling: string, length: number) => [
-  `${spelling.slice(0, 2)}-${length}`,
-  `${length}-${spelling.slice(-2)}`,
-];
+/** One slip leaves either the start of a word or its end as it was. */
+function ends(spelling: string, length: number): string[] {
+  const kept = length > SHORT ? 2 : 1;
+  return [`${spelling.slice(0, kept)}-${length}`, `${length}-${spelling.slice(-kept)}`];
+}
+
 const targetsByEnds = once(() =>
-  indexWords(({ spelling, isTarget }) =>
-    isTarget && spelling.length >= SHORTEST ? ends(spelling, spelling.length) : [],
-  ),
+  indexWords(({ spelling, isTarget }) => (isTarget ? ends(spelling, spelling.length) : [])),
 );
 
 const areSimilar = (a: string, b: string) => SIMILAR_LETTERS.some((group) => group.includes(a) && group.includes(b));
@@ -33,13 +33,12 @@ function isOneSlipFrom(seen: string, target: string): boolean {
     return droppable && seen.slice(at) === target.slice(at + 1);
   }
   if (seen.length > target.length) {
-    const addable =
-      anySlip || seen[at] === seen[at - 1] || (target.length > SHORTEST && 'il'.includes(seen.charAt(at)));
+    const addable = anySlip || seen[at] === seen[at - 1] || (target.length > SHORT && 'il'.includes(seen.charAt(at)));
     return addable && seen.slice(at + 1) === target.slice(at);
   }
   if (seen.slice(at + 1) === target.slice(at + 1)) return anySlip || areSimilar(seen.charAt(at), target.charAt(at));
   const swapped = seen[at] === target[at + 1] && seen[at + 1] === target[at];
-  return swapped && target.length > SHORTEST && seen.slice(at + 2) === target.slice(at + 2);
+  return swapped && target.length > SHORT && seen.slice(at + 2) === target.slice(at + 2);
 }
 
 function nearestTo(seen: string): Word | undefined {
@@ -58,9 +57,12 @@ function nearestTo(seen: string): Word | undefined {
 
 /** The word that an unknown one was before a photo or a typist spoilt it: "rnilk", "Mik", "peanvts". */
 export function correctMisread(spelling: string): Word | undefined {
-  if (spelling.length < SHORTEST - 1) return undefined;
+  if (spelling.length < SHORT - 1) return undefined;
   const reshaped = spelling.replace(SHAPE, (shape) => SHAPES[shape] ?? shape);
-  const singular = reshaped.length > SHORTEST && reshaped.endsWith('s') ? reshaped.slice(0, -1) : undefined;
+  const exact = wordOf(keyOf(reshaped));
+  if (exact?.isIngredient) return exact;
+
+  const singular = reshaped.length >= SHORT && reshaped.endsWith('s') ? reshaped.slice(0, -1) : undefined;
   return (
     nearestTo(reshaped) ??
     (singular === undefined ? undefined : nearestTo(singular)) ??

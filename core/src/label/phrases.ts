@@ -1,7 +1,7 @@
 import type { Category } from '../model';
 import type { TermLanguage } from '../vocabulary';
 import { compareAccents, hasAccents } from './languages';
-import { lexicon, type Entry, type PhraseNode, type Sense } from './lexicon';
+import { lexicon, wordOf, type Entry, type PhraseNode, type Sense } from './lexicon';
 import type { Token } from './tokens';
 
 /** A vocabulary term found at the tokens from `from` up to, but not including, `to`. */
@@ -21,20 +21,32 @@ interface Label {
 
 function senseOfSingleWord(entry: Entry, token: Token, label: Label): Sense | undefined {
   const inLanguage = label.languages.has(entry.language) || label.languages.size === 0;
-  if (entry.language !== 'vi' && entry.needs === 'language') return inLanguage ? entry.sense : undefined;
-
   const accents = compareAccents(token.written, entry.written.replace(/[?!]/, ''));
   if (accents === 'same' && hasAccents(token)) return entry.sense;
-  if (accents === 'different' || !inLanguage || token.guessed) return undefined;
+  if (entry.language !== 'vi' && entry.needs === 'language') return inLanguage ? entry.sense : undefined;
+  if (accents === 'different' || !inLanguage || token.repair) return undefined;
   if (entry.needs !== 'accents') return entry.sense;
   // "me" is tamarind on a label that prints its accents, and may be sesame on one that does not.
   return entry.language === 'vi' && !entry.isCue && !label.tokens.some(hasAccents) ? 'unspecified' : undefined;
 }
 
+function standsUnexplained(tokens: readonly Token[], from: number, to: number): boolean {
+  const next = tokens[to];
+  const isExplained = next?.key === ':' || (next?.key === '(' && tokens[to + 1]?.kind !== 'number');
+  return tokens[from - 1]?.kind !== 'word' && next?.kind !== 'word' && !isExplained;
+}
+
+/** A word one letter away from a rare Italian fish is not that fish on a Brazilian label. */
+function isLikelyGuess({ language }: Entry, { key }: Token, { languages }: Label): boolean {
+  return key.length > 7 || wordOf(key)?.isCommon === true || languages.has(language) || languages.size === 0;
+}
+
 /** What the term means at this place, or undefined if its letters spell another word here. */
 function senseAt(entry: Entry, from: number, to: number, label: Label): Sense | undefined {
   if (entry.sense === 'foodNames' && label.category !== 'food') return undefined;
+  if (entry.sense === 'implied') return standsUnexplained(label.tokens, from, to) ? 'unspecified' : undefined;
   const token = label.tokens[from];
+  if (token?.repair === 'guess' && to - from === 1 && !isLikelyGuess(entry, token, label)) return undefined;
   if (!token || (entry.needs === 'nothing' && entry.language !== 'vi')) return entry.sense;
   if (to - from === 1) return senseOfSingleWord(entry, token, label);
   if (entry.sense !== 'lookalikes') return entry.sense;

@@ -8,7 +8,7 @@ import { matchPhrases, type Match } from './phrases';
 import { readabilityOf, type Readability } from './readability';
 import { repairWords } from './repair';
 import { statementsOf, type Statement } from './statements';
-import { tokenise, type Token } from './tokens';
+import { SEPARATOR, tokenise, type Token } from './tokens';
 
 /** What a label says of a subject, from the most certain to the least. */
 export const PRESENCES = ['contains', 'traces', 'exempt', 'unspecified', 'denied'] as const;
@@ -19,6 +19,8 @@ export interface Mention {
   presence: Presence;
   /** As printed, without markup. */
   words: string;
+  /** The index of its first token. */
+  at: number;
   /** In the stored text. */
   start: number;
   end: number;
@@ -37,6 +39,8 @@ export interface Reading extends ParsedText {
   readability: Readability;
 }
 
+const LONGEST_ITEM = 12;
+
 export const wordsOf = (text: string): Token[] => repairWords(unifyAdditiveNumbers(tokenise(text)));
 
 function presenceOf({ statements, denials }: ParsedText, { sense, from, to }: Omit<Match, 'isCue'>): Presence {
@@ -54,6 +58,7 @@ export function mentionAt(text: ParsedText, match: Omit<Match, 'isCue'>): Mentio
     subject: match.subject,
     presence: presenceOf(text, match),
     words: words.includes('(') && !words.includes(')') ? `${words})` : words,
+    at: match.from,
     start: text.plain.storedStart(start),
     end: text.plain.storedEnd(end),
   };
@@ -97,6 +102,16 @@ export function readLabel(stored: string, category: Category = 'food'): Reading 
       ? 'too_long'
       : readabilityOf({ text: plain.text, tokens, cues, names, statements: text.statements }),
   };
+}
+
+/** The one ingredient or claim that a mention is part of: the tokens between two commas or full stops. */
+export function itemAround({ tokens }: Reading, { at }: Mention): Token[] {
+  const isInside = (index: number) => !['.', SEPARATOR].includes(tokens[index]?.key ?? '.');
+  let from = at;
+  let to = at;
+  while (at - from < LONGEST_ITEM && isInside(from - 1)) from -= 1;
+  while (to - at < LONGEST_ITEM && isInside(to)) to += 1;
+  return tokens.slice(from, to);
 }
 
 /** Finds a member's own words, given as keys, where they stand whole. */

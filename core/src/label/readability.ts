@@ -1,12 +1,12 @@
-import { LINK_WORDS } from '../vocabulary';
 import { isAdditiveCode } from './additiveNumbers';
+import { endsAbruptly, isCutShort } from './endings';
 import { wordOf } from './lexicon';
 import type { Match } from './phrases';
 import type { Statement } from './statements';
 import { SEPARATOR, type Token } from './tokens';
 
 /** Only `read` lets a level be Suitable. Whatever was found in the others still counts. */
-export type Readability = 'read' | 'no_list' | 'not_understood' | 'cut_short' | 'too_long';
+export type Readability = 'read' | 'ends_abruptly' | 'no_list' | 'not_understood' | 'cut_short' | 'too_long';
 
 export interface Evidence {
   text: string;
@@ -21,7 +21,7 @@ const TECHNICAL_NAME = /^[a-z]{3,}(?:ate|ide|yl|ine|ene|one|ose|ase|ium|ic|eth|o
 
 const UNDERSTOOD_SHARE = 0.6;
 /** One foreign word outweighs this many words that might be ours or might be shared. */
-const FOREIGN_WEIGHT = 8;
+const FOREIGN_WEIGHT = 20;
 /** On a pack with several languages or much other text, one list of this many ingredients is enough. */
 const WHOLE_LIST = 5;
 
@@ -34,14 +34,14 @@ interface Tally {
 
 function tally(tokens: readonly Token[]): Tally {
   const counts = { words: 0, known: 0, ingredients: 0, foreign: 0 };
-  for (const { kind, key, spelling, guessed } of tokens) {
+  for (const { kind, key, spelling, repair } of tokens) {
     if (kind !== 'word') continue;
     const word = wordOf(key);
     // Words of one or two letters belong to every language, and to a photo's noise.
     if (key.length < 3 && key < '\u0250' && !word?.isIngredient) continue;
     counts.words += 1;
     if (word?.language === 'other') counts.foreign += 1;
-    else if (guessed) counts.known += 0.5;
+    else if (repair) counts.known += repair === 'guess' ? 0.5 : 1;
     else if (word || isAdditiveCode(key) || TECHNICAL_NAME.test(spelling)) {
       counts.known += 1;
       if (word?.isIngredient ?? isAdditiveCode(key)) counts.ingredients += 1;
@@ -58,18 +58,20 @@ function sectionsOf({ tokens, cues }: Evidence): Token[][] {
   const headings = new Set(cues.flatMap(({ subject, from }) => (subject === 'heading' ? [from] : [])));
   const sections: Token[][] = [[]];
   tokens.forEach((token, index) => {
-    if (token.key === '.' || headings.has(index)) sections.push([]);
+    if (index > 0 && (token.key === '.' || headings.has(index))) sections.push([]);
     sections.at(-1)?.push(token);
   });
   return sections;
 }
 
-function holdsWholeList(section: Token[]): boolean {
+function holdsWholeList(section: Token[], { tokens, cues }: Evidence): boolean {
   const counts = tally(section);
   const items = section.filter(({ key }) => key === SEPARATOR).length + 1;
-  return (
-    counts.foreign === 0 && counts.known >= counts.words * 0.8 && Math.min(items + 1, counts.ingredients) >= WHOLE_LIST
-  );
+  // A run of vitamins reads the same in any language, so the stretch must also start where a list would.
+  const opensList =
+    section[0] === tokens[0] || cues.some((cue) => cue.subject === 'heading' && tokens[cue.from] === section[0]);
+  const isLongEnough = Math.min(items + 1, counts.ingredients) >= (opensList ? WHOLE_LIST : 2 * WHOLE_LIST);
+  return isLongEnough && counts.foreign === 0 && counts.known >= counts.words * (opensList ? 0.75 : 0.9);
 }
 
 /** A pointer to the pack, a nutrition table or a claim may name foods, but lists none. */
@@ -78,32 +80,24 @@ function isNotAList({ tokens, cues, names, statements }: Evidence, { ingredients
   if (count('elsewhere') > 0 && ingredients < WHOLE_LIST) return true;
   if (count('nutrition') >= 2 && count('heading') === 0 && ingredients < 3 * count('nutrition')) return true;
 
-  const isListed = (index: number) => statements[index] === 'list';
-  return (
-    !tokens.some(({ key }, index) => isListed(index) && (wordOf(key)?.isIngredient || isAdditiveCode(key))) &&
-    !names.some(({ from }) => isListed(from))
-  );
-}
-
-/** The text stops where more was about to come. */
-function isCutShort({ text, tokens, cues }: Evidence): boolean {
-  if (/(?:\.\.\.|…|\betc\.?)[\s)\]]*$/i.test(text.slice(-12))) return true;
-  const last = tokens.at(-1)?.key ?? '';
-  const announces = cues.some(
-    ({ subject, to }) => to === tokens.length && (subject === 'contains' || subject === 'precaution'),
-  );
-  return (
-    (announces && /^cont/.test(last)) ||
-    last === ':' ||
-    last === '(' ||
-    last === 'of' ||
-    (last.length > 1 && LINK_WORDS.and.has(last))
-  );
+  // "Contains milk" is not a list, but "Contains: water, sugar, salt" is.
+  const isListed = ({ key }: Token, index: number) => {
+    const word = wordOf(key);
+    if (statements[index] === 'list') return word?.isIngredient ?? isAdditiveCode(key);
+    return statements[index] === 'contains' && word?.isIngredient && !word.warns && ingredients >= 3;
+  };
+  return !tokens.some(isListed) && !names.some(({ from }) => statements[from] === 'list');
 }
 
 export function readabilityOf(evidence: Evidence): Readability {
   const counts = tally(evidence.tokens);
-  if (counts.words > 0 && !isUnderstood(counts) && !sectionsOf(evidence).some(holdsWholeList)) return 'not_understood';
+  if (
+    counts.words > 0 &&
+    !isUnderstood(counts) &&
+    !sectionsOf(evidence).some((section) => holdsWholeList(section, evidence))
+  )
+    return 'not_understood';
   if (isNotAList(evidence, counts)) return 'no_list';
-  return isCutShort(evidence) ? 'cut_short' : 'read';
+  if (isCutShort(evidence.text, evidence.tokens, evidence.cues)) return 'cut_short';
+  return endsAbruptly(evidence.tokens) ? 'ends_abruptly' : 'read';
 }

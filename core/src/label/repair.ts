@@ -4,7 +4,7 @@ import { correctMisread } from './misreads';
 import { keyOf, wordToken, type Token } from './tokens';
 
 const SHORTEST_JOINED = 4;
-const SHORTEST_COMPOUND = 5;
+const LONG_WORD = 10;
 
 /** The one word that `first` and `second` were before a line break or a stray space parted them. */
 function rejoin(first: Token, second: Token, dashed: boolean): Token | undefined {
@@ -13,7 +13,8 @@ function rejoin(first: Token, second: Token, dashed: boolean): Token | undefined
   if (bothKnown && !hyphenated) return undefined;
 
   const spelling = first.spelling + second.spelling;
-  if (spelling.length < SHORTEST_JOINED) return undefined;
+  // "sesamo e" would have the key of "sesamo", and lose its "and".
+  if (spelling.length < SHORTEST_JOINED || keyOf(spelling) === first.key) return undefined;
   const brokenAtLineEnd = !bothKnown && (dashed || (hyphenated && second.gap.length > 1));
   if (!wordOf(keyOf(spelling)) && !(brokenAtLineEnd && splitCompound(spelling).isWhole)) return undefined;
   return wordToken(spelling, first.written + second.written, first.start, second.end, first.gap);
@@ -32,26 +33,33 @@ function rejoinBrokenWords(tokens: Token[]): Token[] {
   return joined;
 }
 
-function partTokens(token: Token, parts: Part[], guessed: boolean): Token[] {
+function partTokens(token: Token, parts: Part[]): Token[] {
   // Each part keeps the whole word's place, so that the whole word is marked on screen.
-  return parts.map(({ word }, index) => ({
-    ...wordToken(word.spelling, word.spelling, token.start, token.end, index === 0 ? token.gap : ''),
-    guessed,
-  }));
+  return parts.map(({ word }, index) =>
+    wordToken(word.spelling, word.spelling, token.start, token.end, index === 0 ? token.gap : ''),
+  );
+}
+
+function isMostlyKnown({ spelling }: Token, parts: Part[]): boolean {
+  const known = parts.reduce((sum, { word }) => sum + (word.spelling.length > 3 ? word.spelling.length : 0), 0);
+  return spelling.length >= LONG_WORD && known * 2 >= spelling.length;
 }
 
 function respell(token: Token): Token[] {
-  const split = token.spelling.length >= SHORTEST_COMPOUND ? splitCompound(token.spelling) : undefined;
-  if (split?.isWhole) return partTokens(token, split.parts, false);
+  const { parts, isWhole } = splitCompound(token.spelling);
+  if (isWhole) return partTokens(token, parts);
 
-  const word = correctMisread(token.spelling);
-  const hasStem = split?.parts.some((part) => part.word.isStem);
-  if (word && (word.warns || !hasStem)) return partTokens(token, [{ word, offset: 0 }], true);
-  if (!split || !hasStem) return [token];
+  const guess = correctMisread(token.spelling);
+  const hasStem = parts.some(({ word }) => word.isStem);
+  if (guess && (guess.warns || !hasStem)) {
+    return [{ ...token, key: keyOf(guess.spelling), spelling: guess.spelling, repair: 'guess' }];
+  }
 
+  const unknown: Token = isMostlyKnown(token, parts) ? { ...token, repair: 'compound' } : token;
+  if (!hasStem) return [unknown];
   // Among unknown letters a short name is chance. The word itself stays, for the members' own terms.
-  const trusted = split.parts.filter((part) => part.word.isStem || !part.word.warns);
-  return [...partTokens(token, trusted, true), { ...token, gap: '' }];
+  const trusted = parts.filter(({ word }) => word.isStem || !word.warns);
+  return [...partTokens(token, trusted), { ...unknown, gap: '' }];
 }
 
 /** Turns broken, run-together and misread words into the vocabulary's words. A known word is never changed. */

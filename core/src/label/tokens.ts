@@ -12,8 +12,8 @@ export interface Token {
   end: number;
   /** What stands between this token and the one before: spaces, a hyphen, a line break. */
   gap: string;
-  /** The reader's guess at a misread word. */
-  guessed: boolean;
+  /** Set if the vocabulary lacks the printed word: this is a `guess` at a misread, or a `compound` of mostly known parts. */
+  repair?: 'guess' | 'compound';
 }
 
 const LETTER = String.raw`a-zA-Z\u00c0-\u00d6\u00d8-\u00f6\u00f8-\u02af\u0300-\u1fff\u3040-\ud7ff\ufb00-\ufdff\uff21-\uff5a`;
@@ -40,7 +40,7 @@ export function keyOf(spelling: string): string {
 }
 
 export function wordToken(spelling: string, written: string, start: number, end: number, gap: string): Token {
-  return { kind: 'word', key: keyOf(spelling), spelling, written, start, end, gap, guessed: false };
+  return { kind: 'word', key: keyOf(spelling), spelling, written, start, end, gap };
 }
 
 const signToken = (kind: Token['kind'], key: string, written: string, start: number, gap: string): Token => ({
@@ -51,7 +51,6 @@ const signToken = (kind: Token['kind'], key: string, written: string, start: num
   start,
   end: start + written.length,
   gap,
-  guessed: false,
 });
 
 export const startsLine = (token: Token): boolean => token.gap.length > 0 && /[\n\r]/.test(token.gap);

@@ -1,4 +1,4 @@
-import type { Reading } from '../label';
+import { itemAround, wordOf, type Mention, type Reading } from '../label';
 import type { Product } from '../model';
 import { findingOf } from './findings';
 import type { Finding, Span } from './types';
@@ -34,8 +34,22 @@ export const mayBeDrink = (categoryTags: readonly string[]): boolean =>
     (tag) => /^en:(?!plant-based-foods-and).*(beverages|drinks)$/.test(tag) || ALCOHOLIC_CATEGORY.test(tag),
   );
 
+/** "Red wine" opens a wine's list. "Rum raisins" and "Bierhefe" are other things. */
+function isMainIngredient(drink: Mention, reading: Reading): boolean {
+  const item = itemAround(reading, drink);
+  const named = reading.tokens[drink.at];
+  if (item[0] !== reading.tokens[0] || named?.repair) return false;
+  const bracket = item.findIndex(({ key }) => key === '(');
+  const words = bracket < 0 ? item : item.slice(0, bracket);
+  return (
+    words.some((token) => token === named) &&
+    words.every((token) => token === named || !wordOf(token.key)?.isIngredient)
+  );
+}
+
 /** A printed strength, a list that opens with a wine or a spirit, or a brewer's list. Rum in a cake is none of them. */
-export function alcoholInText({ plain, mentions, tokens }: Reading, origin: Span['text']): Finding | undefined {
+export function alcoholInText(reading: Reading, origin: Span['text']): Finding | undefined {
+  const { plain, mentions, tokens } = reading;
   const printed = PRINTED_STRENGTH.exec(plain.text);
   if (printed) {
     const strength = Number((printed[1] ?? printed[2] ?? '').replace(',', '.'));
@@ -45,9 +59,8 @@ export function alcoholInText({ plain, mentions, tokens }: Reading, origin: Span
   const drinks = mentions.filter(({ subject }) => subject === 'alcohol');
   if (drinks.some(({ presence }) => presence === 'denied')) return undefined;
   const isBrewed = mentions.some(({ subject }) => subject === 'gluten') && tokens.length < 40;
-  const hops = isBrewed ? mentions.find(({ subject }) => subject === 'hops') : undefined;
+  const hops = isBrewed ? mentions.find(({ subject, at }) => subject === 'hops' && !tokens[at]?.repair) : undefined;
 
-  const firstItemEnd = tokens.find(({ key }) => key === ';' || key === '(')?.start ?? plain.text.length;
-  const clue = hops ?? drinks.find(({ start }) => start < plain.storedStart(firstItemEnd));
+  const clue = hops ?? drinks.find((drink) => isMainIngredient(drink, reading));
   return clue && findingOf(clue, origin);
 }

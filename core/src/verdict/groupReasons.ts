@@ -4,7 +4,7 @@ import { reasonOf } from './reason';
 import { LIMIT_LIST } from './rules/limitList';
 import { NUTRIENT_LIMITS } from './rules/nutrientLimits';
 import { SUBSTANCE_RULES } from './rules/substanceRules';
-import type { Findings, Reason } from './types';
+import type { Finding, Findings, Reason } from './types';
 
 /** A reason that holds for any member of one of the groups, or for everyone if there are none. */
 interface Candidate {
@@ -12,23 +12,25 @@ interface Candidate {
   groups?: readonly Group[];
 }
 
+/** Beyond allergens, "may contain" lists what some batches or shades are made with. */
+const isListed = (finding?: Finding) => finding?.presence === 'contains' || finding?.presence === 'traces';
+
 function* substanceCandidates({ subjects, category }: Findings): Generator<Candidate> {
   for (const { rule, source, groups, ...table } of SUBSTANCE_RULES) {
     if (table.category !== category) continue;
     for (const subject of table.subjects) {
       const finding = subjects.get(subject);
-      // A cosmetic's "may contain" lists what some shades are made with; a food's warns only of traces.
-      const isIn = finding?.presence === 'contains' || (finding?.presence === 'traces' && category !== 'food');
-      if (isIn) yield { groups, reason: reasonOf(rule, subject, source, finding) };
+      if (isListed(finding)) yield { groups, reason: reasonOf(rule, subject, source, finding) };
     }
   }
 }
 
 function* additiveCandidates({ subjects, category }: Findings): Generator<Candidate> {
   if (category !== 'food') return;
-  const isIn = (subject: string) => subjects.get(subject)?.presence === 'contains';
+  const isIn = (subject: string) => isListed(subjects.get(subject));
   for (const { family, limitedFor, source } of LIMIT_LIST) {
-    if (!isIn(family)) continue;
+    // Sulphites are an allergen too, and a trace of them is no additive to limit.
+    if (!isIn(family) || (family === 'sulphites' && subjects.get(family)?.presence === 'traces')) continue;
     const codes: readonly string[] = ADDITIVE_FAMILIES[family].codes;
     const numbered = codes.filter(isIn);
     for (const subject of numbered.length > 0 ? numbered : [family]) {

@@ -3,6 +3,7 @@ import { categoryOf, type Category, type KnownProduct, type PhotographedLabel, t
 import { familiesOf } from '../vocabulary';
 import { alcoholInRecord, alcoholInText, mayBeDrink } from './alcohol';
 import { findingOf, strongerOf } from './findings';
+import { areGlutenFree } from './oats';
 import type { Finding, Findings, Origin } from './types';
 
 type Subjects = Map<string, Finding>;
@@ -16,10 +17,6 @@ function subjectsIn(readings: Findings['readings'], taggedGlutenFree: boolean): 
   const subjects: Subjects = new Map();
   for (const { origin, reading } of readings) {
     const isText = origin === 'record' || origin === 'label';
-    const glutenFree = () =>
-      taggedGlutenFree ||
-      reading.mentions.some(({ subject, presence }) => subject === 'gluten' && presence === 'denied');
-
     for (const mention of reading.mentions) {
       const finding = findingOf(mention, origin);
       // In a tag, "nuts" is the database's word for tree nuts, and "E322" is lecithin whose source the text gives.
@@ -27,7 +24,13 @@ function subjectsIn(readings: Findings['readings'], taggedGlutenFree: boolean): 
       note(subjects, mention.subject, finding);
       for (const family of familiesOf(mention.subject)) note(subjects, family, finding);
       if (mention.subject === 'oats') {
-        note(subjects, 'gluten', isText && glutenFree() ? { ...finding, presence: 'gluten_free_oats' } : finding);
+        note(
+          subjects,
+          'gluten',
+          isText && (taggedGlutenFree || areGlutenFree(mention, reading))
+            ? { ...finding, presence: 'gluten_free_oats' }
+            : finding,
+        );
       }
     }
   }
@@ -50,6 +53,9 @@ const readTags = (origin: Origin, tags: readonly string[]) => tags.map((tag) => 
 const ifPossible = (grams: number | undefined) =>
   grams !== undefined && grams >= 0 && grams <= 100 ? grams : undefined;
 
+/** Many records were imported through a field of 255 characters, which cut the list wherever it stood. */
+const fillsItsField = (text: string) => (text.length === 255 || text.length === 254) && !text.trimEnd().endsWith('.');
+
 function readRecord(record: Product): Findings {
   const { category } = record;
   const reading = readLabel(record.ingredientsText, category);
@@ -66,7 +72,7 @@ function readRecord(record: Product): Findings {
       readings,
       record.labelTags.some((tag) => GLUTEN_FREE_TAG.test(tag)),
     ),
-    ingredientsRead: reading.readability === 'read',
+    ingredientsRead: reading.readability === 'read' && !fillsItsField(record.ingredientsText),
   };
   if (category !== 'food') return findings;
   return {

@@ -5,7 +5,7 @@ export const CUES = {
   /** The rest of the sentence is a "may contain" warning. */
   precaution: {
     names: {
-      en: `may/might/can/could contain/include, may also contain, may content/contains, trace, facility, factory, equipment, premises, same/shared line, production line, plant/bakery/kitchen/environment/site/line that/which/where/handling, also handles/processes/uses/packs, not suitable for, unsuitable for, cross contamination/contact, cannot guarantee, can not guarantee`,
+      en: `may/might/can/could contain/include, may also contain, may content/contains, trace, facility, factory, equipment, premises, same/shared line, production line, plant/bakery/kitchen/environment/site/line that/which/where/handling, also handles/processes/uses/packs, not suitable for, unsuitable for, cross contamination/contact, cannot guarantee, can not guarantee, workshop`,
       fr: `peut/peuvent/pourrait contenir, peut également/aussi contenir, présence possible/éventuelle/fortuite, atelier, usine, établissement qui`,
       de: `kann, können, spuren, spur, betrieb`,
       es: `puede/pueden/podría contener, traza, instalación, instalaciones, equipo, planta/línea/fábrica que/donde, líneas que`,
@@ -28,7 +28,7 @@ export const CUES = {
       vi: `chứa!, có chứa`,
     },
     lookalikes: {
-      en: `contain less/one/two/not/up, may/might/can/could/not/also contain`,
+      en: `contain less/one/two/not/up, may/might/can/could/not/also contain, contain only`,
       fr: `contient moins`,
       es: `contiene menos`,
     },

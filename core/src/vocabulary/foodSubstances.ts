@@ -3,7 +3,7 @@ import type { Subject } from './types';
 /** What the rules for pregnancy, age and kidney disease look for in a food. */
 export const FOOD_SUBSTANCES = {
   honey: {
-    names: { en: `honey, honeycomb`, fr: `miel`, de: `honig*`, it: `miele`, vi: `mật ong`, inci: `mel?` },
+    names: { en: `honey~, honeycomb`, fr: `miel`, de: `honig*`, it: `miele`, vi: `mật ong`, inci: `mel?` },
     lookalikes: { en: `honeydew, honeysuckle, honeybush`, de: `honigmelone`, es: `miel de caña/agave/maíz/maple` },
   },
   star_fruit: {

@@ -10,6 +10,7 @@ export type TermLanguage = ReadLanguage | 'other';
  *
  * - `lait/beurre de coco`: a slash gives the choices for one word.
  * - `milch*`: counts inside any longer word too. Words of seven letters or more always do.
+ * - `lait~`: short, but common enough to be guessed from a misread. So is a word with a star.
  * - `pain?`: means something else in another language, so it counts only on a label in this one.
  * - `mè!`: another word without its accents, so it counts only with them.
  * - `lecithin ( sunflower`: brackets and colons are words, and `;` stands for a comma.
@@ -25,6 +26,8 @@ export interface Subject {
   exempt?: Terms;
   /** Words that may or may not be this: the label does not say. */
   unspecified?: Terms;
+  /** Words that hint at this only as a whole ingredient, with nothing to explain them: a bare "flour". */
+  implied?: Terms;
   /** Phrases that hold one of the names and are something else. */
   lookalikes?: Terms;
   /** What someone types to mean the whole of a group, such as "dairy". Without it, every name means the whole. */

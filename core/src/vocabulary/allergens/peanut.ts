@@ -9,10 +9,11 @@ export const peanut: Subject = {
     it: `arachidi, noccioline, nocciolina americana`,
     vi: `đậu phộng/phụng/lạc, lạc, dầu/hạt/bơ/kẹo lạc, lạc rang, đậu phọng`,
     inci: `hypogaea, peanutamide, peanutate`,
-    other: `amendoim, amendoins, pinda*, aardnoot, aardnoten, arachidowe, arachidowych, orzeszki/orzeszków/orzechy/orzechów ziemne/ziemnych, kacang tanah, jordnöt*, арахис*, 花生*, 落花生*, 땅콩*`,
+    other: `amendoim, amendoins, pinda*, aardnoot, aardnoten, arachidowe, arachidowych, orzeszki/orzeszków/orzechy/orzechów ziemne/ziemnych, kacang tanah, jordnöt*, арахис*, 花生*, 落花生*, 땅콩*, orzeszki`,
   },
   unspecified: { en: `nut, satay` },
   lookalikes: {
+    it: `più/le mani`,
     en: `tree/brazil/cashew/pine/pecan/macadamia/pistachio/hazel/almond/walnut/tiger/shea/kola/cola/coco/pili/hickory/betel nut, grape nut, nut meg`,
     vi: `liên/lục lạc`,
     inci: `arachidyl, arachidic, arachidonic, arachidate, arachideth, ) nut oil/extract/butter`,

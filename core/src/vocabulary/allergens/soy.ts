@@ -2,8 +2,8 @@ import type { Subject } from '../types';
 
 export const soy: Subject = {
   names: {
-    en: `soy, soya*, soybean, soymilk, soyabean, soyflour, edamame, tofu*, tempeh, miso, natto, shoyu, tamari, yuba, okara, bean curd`,
-    fr: `soja*, tonyu`,
+    en: `soy~, soya*, soybean, soymilk, soyabean, soyflour, edamame, tofu*, tempeh, miso, natto, shoyu, tamari, yuba, okara, bean curd, unrefined/virgin/pressed/crude soy/soya/soybean oil`,
+    fr: `soja*, tonyu, huile de soja vierge`,
     it: `soia*`,
     vi: `đậu/đỗ nành/tương, đậu phụ/hũ/hủ, tàu hũ/hủ, nước tương, xì dầu, tương hột/bần, chao!`,
     inci: `glycine max, soyamine, soyate, soyamide, soyethyl`,
@@ -15,10 +15,10 @@ export const soy: Subject = {
     de: `soja öl, sojaöl`,
     es: `aceite de soja/soya, aceite refinado/vegetal de soja/soya`,
     it: `olio di soia, olio di semi di soia`,
-    vi: `dầu nành, dầu đậu nành`,
+    vi: ` dầu đậu nành`,
   },
   unspecified: {
-    en: `lecithin, e322, teriyaki, hoisin, textured/hydrolysed/hydrolyzed vegetable protein`,
+    en: `lecithin, e322, teriyaki, hoisin, textured/hydrolysed/hydrolyzed vegetable protein, texturised/texturized vegetable protein`,
     fr: `lécithine`,
     de: `lezithin`,
     es: `lecitina`,

@@ -4,16 +4,19 @@
  */
 export const FOREIGN_WORDS = [
   // Portuguese
-  `açúcar farinha óleo gordura cacau xarope suco sumo com em não sem pó contém conter pode milho
-   cebola alho pimenta polpa extrato azeite soro morango laranja limão maçã frango suíno molho espessante
-   umectante realçador corante vermelho feijão`,
+  `alho animais aquoso azeite azeitona açúcar baunilha branco cacau carboidratos cebola cenoura cereais cloreto
+   coalhada conter contém corante desidratada desidratado ervilha especiarias espessante essenciais extrato
+   farinha feijão flocos frango gaseificada glicosídeos gordura graxos hidrolisada hidrolisado laranja limão
+   lático maçã melhorador milho minerais molho morango mostarda naturais pimenta pode polpa preto produto pó
+   realçador salmoura sem soro suco sumo suíno umectante urucum vegetais vermelho xarope óleo`,
   // Dutch
-  `suiker zout olie bloem meel zetmeel stroop gist azijn ui poeder kruiden specerijen van met het bevat kan
-   ingrediënten plantaardige natuurlijk zonnebloemolie raapolie voedingszuur citroenzuur aardappel magere volle vet`,
+  `aardappel azijn bevat bloem citroenzuur conserveermiddel een gemodificeerd gist ingrediënten kan kleurstof
+   knoflook kruiden meel natuurlijk niet olie peper plantaardige poeder raapolie rijsmiddel specerijen stroop
+   suiker uit voedingszuur zetmeel zonder zonnebloemolie zout zuurteregelaar`,
   // Polish, Czech and Slovak
-  `składniki cukier sól woda mąka olej ryż skrobia kwas aromat syrop oraz proszku przyprawy mięso sok složení cukr voda mouka`,
+  `cukier cukr kwas mięso mouka mąka olej oraz proszku przyprawy ryż skrobia składniki složení sok syrop voda woda`,
   // Nordic languages
-  `socker sukker vatten vand vann och og olja mjöl ingredienser sokeri suola vesi`,
+  `ingredienser mjöl och og olja socker sokeri sukker suola vand vann vatten vesi`,
   // Catalan, Romanian, Turkish, Hungarian, Croatian and Indonesian
-  `aigua llet amb blat ous zahăr apă sare ulei făină şeker tuz yağı cukor víz šećer brašno gula garam minyak tepung dan`,
+  `aigua amb apă blat brašno cukor făină gula llet minyak ous sare tepung tuz ulei víz yağı zahăr şeker šećer`,
 ].join(' ');

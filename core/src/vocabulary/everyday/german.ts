@@ -1,18 +1,27 @@
 export const german = {
   ingredients: `
-    aprikose aroma aromen basilikum beere birne blatt bohne bohnen branntwein brot essig extrakt fett fleisch
-    flocken frucht früchte gemüse gewürz gewürze glukose glukosesirup grieß gurke hanf himbeer himbeere hirse hühner
-    ingwer johannisbeere karamell karotte kartoffel keim kern kirsch kirsche kleie knolle kohl kohlensäure
-    konzentrat kräuter kulturen kümmel kürbis lab lauch leinsamen mark masse meersalz mehl mohn möhre muskat nudel
-    obst oliven öl pektin petersilie pfeffer pflanzen pulver pute raps rohrzucker rosine rübe saat saft salz samen
-    sauerteig säure schrot sirup speisesalz spinat stärke tee teig traube trinkwasser wasser wurst würze zitrone
-    zitronen zucker`,
+    aprikose aroma aromen aronia bakterien basilikum beere bienenwachs birne blatt blüten bohne bohnen branntwein
+    brot brühe buchenholz calcium carbonat carnaubawachs carotin chlorid citrat creme eisen ente essig extrakt fett
+    fleisch flocken frucht früchte füllung geflügel gemüse gewürz gewürze glas glukose glukosesirup grieß gummi
+    gurke hanf heidelbeere hibiskus himbeer himbeere hirse holunder hühner ingwer jod johannisbeere johannisbrot
+    kalium karamell karotte kartoffel keim keks kern kirsch kirsche kleie knolle koch kohl kohlensäure kokosöl
+    konzentrat koriander kräuter kulturen kurkuma kümmel kürbis lab lamm lauch leinsamen majoran mark masse meersalz
+    mehl melasse mineralstoffe mohn möhre muskat natrium nebenerzeugnisse nudel obst oliven olivenöl öl pektin
+    petersilie pfeffer pflanzen pulver pute raps rapsöl raspel rauch rettich rohrzucker rosine rosmarin rübe saat
+    saft salz samen sauerteig säure schale schnittlauch schoko schote schrot sirup sonnenblumenöl sorbit speisesalz
+    spinat stärke stein sultaninen tapioka tee teig thymian traube trinkwasser wachs wasser wurst wurzel würze zink
+    zitrone zitronen zucker`,
   others: `
-    als anbau anteil antioxidationsmittel auf aus backtriebmittel bei biologisch biologischem bis das davon dem den
-    der die ein eine einem emulgator enthalten entrahmt erzeugnis farbstoff fein festigungsmittel feuchthaltemittel
-    für ganz gehackt gehalt gekocht geliermittel gemahlen geräuchert geröstet getreide getrocknet haltig hart
-    hergestellt im ist jodiert konservierungsstoff kontrolliert landwirtschaft mager mindestens mischung mit mittel
-    modifiziert natürlich natürliche natürliches oder pasteurisiert pflanzlich produkt rein roh rot sauer
-    säuerungsmittel säureregulator schwarz speise stabilisator stücke süß trocken und verdickungsmittel voll
-    vollkorn von weich weiß wird zubereitung zum zusatz`,
+    als anbau anderen angereichert anteil antioxidationsmittel auch auf aufbewahren aus backtriebmittel
+    ballaststoffe behandlung bei bestandteile biologisch biologischem bis bitte bitter bodenhaltung das davon dem
+    den der deutschland die durch echt edel ein eine einem emulgator enthalten entölt entrahmt erzeugnis farbstoff
+    färbend fein festigungsmittel fettarm feuchthaltemittel flüssig frisch für ganz gefüllt gegart gehackt gehalt
+    gekocht gelb geliermittel gemahlen geräuchert geröstet gesättigt geschmack getreide getrocknet gezuckert gmbh
+    grün gut haltbar haltig hart hergestellt hydrolysiert im ist jodiert konservierungsstoff kontrolliert
+    konzentriert kühl lagern landwirtschaft lebensmittel licht mager mikrobiell mindestens mischung mit mittel
+    modifiziert nach nativ natur natürlich natürliche natürliches nur oder öffnen pasteurisiert pflanzlich pro
+    produkt quelle reife reifung rein roh rot sauer säuerungsmittel säureregulator schutzatmosphäre schützen schwarz
+    sich sind speise stabilisator stoff stufe stücke süß süßungsmittel trennmittel trocken und unter überzug
+    veränderlich verbrauchen verdickungsmittel verpackt verstärker verzehr voll vollkorn von vor weich weiß werden
+    wird zart zubereitung zum zusammensetzung zusatz`,
 };

@@ -1,12 +1,20 @@
 export const italian = {
   ingredients: `
-    aceto acqua albicocca amido aromi basilico burrata caglio capperi carciofi carota carote cereali ciliegie crusca
-    destrosio estratto fagioli farina fecola fermenti fiocchi fruttosio glucosio grassi grasso lamponi limone
-    melanzane oli olio patate pepe peperoncino peperoni polpa polvere prezzemolo rosmarino sale sciroppo semi spezie
-    spinaci succo vaniglia verdure zucca zucchero zucchine`,
+    aceto acqua agrumi albicocca alloro amido arancia aromi bacche barbabietola basilico bevanda brodo burrata
+    caglio capperi carciofi carni carota carote carrube castagne castagno cavolo cereali ciliegie citrati crusca
+    destrosio digliceridi erbe estratti estratto fagioli farcitura farina fecola fermenti ferro fiocchi foglie
+    fruttosio germe glucosio gomma granella grassi grasso lamponi limone liquirizia massa melanzane millefiori
+    mirtilli mosto oli olio origano ortaggi passata patate pepe peperoncino peperoni petto polpa polvere porcini
+    porro prezzemolo rosmarino sale salvia sciroppo semi solfato spezie spinaci succo tacchino tiglio vaniglia
+    vanillina verdure zinco zucca zuccheri zucchero zucchine`,
   others: `
-    acidità addensante agenti alla altra antiossidante bianco biologico che coloranti concentrato correttore cotto
-    da dei della di dolce emulsionanti essiccato extravergine fresco gusto il integrale intero lattici lievitanti
-    magro marino naturale naturali nero parzialmente pastorizzato per prodotto ripieno rosso sapidità scremato secco
-    sua suo tenero tipo tostate un uno vegetale vegetali vergine`,
+    acidi acidificante acidità addensante addensanti additivi agenti agricoltura alla altra animale antiossidante
+    antiossidanti aperto asciutto atmosfera bianco biologica biologici biologico calore che codice coloranti
+    concentrato confezionato conservanti conservare conservazione consumare consumarsi correttore cotto cottura cui
+    da dal dalla degli dei dell della delle di disidratato dolce dop emulsionanti essiccato extravergine fondente
+    fonti fresche fresco frigorifero gelificante giorni gli grassa gusto igp il integrale intero italia italiano
+    lattici lievitanti lotto luce luogo magro mani marino materia miscela modificato naturale naturali nel nella
+    nero nutrizionali origine parzialmente pastorizzato per pezzi più preferibilmente preparato preparazione prima
+    prodotti prodotto proporzione protettiva qualità riparo ripieno rosso sapidità saturi scremato secco sostanze
+    stabilizzante sua sul suo temperatura tenero tipo tostate un uno valori variabile vegetale vegetali vergine vivi`,
 };

@@ -1,0 +1,39 @@
+import { foldText } from '../text';
+import { LINK_WORDS } from '../vocabulary';
+import { opensLongerWord } from './compounds';
+import { wordOf } from './lexicon';
+import type { Match } from './phrases';
+import { SEPARATOR, type Token } from './tokens';
+
+const ANNOUNCING_CUES = ['contains', 'precaution', 'heading'];
+
+/** The text itself shows that more was to come: "sugar, salt…", "yeast and", "May contain". */
+export function isCutShort(text: string, tokens: readonly Token[], cues: readonly Match[]): boolean {
+  if (/(?:\.\.\.|…|\betc\.?)[\s)\]]*$/i.test(text.trimEnd().slice(-12))) return true;
+  const last = tokens.at(-1)?.key ?? '';
+  if (last === '(' || last === 'of' || (last.length > 1 && LINK_WORDS.and.has(last))) return true;
+
+  const end = last === ':' ? tokens.length - 1 : tokens.length;
+  const endsOnCue = cues.some(({ subject, to }) => to === end && ANNOUNCING_CUES.includes(subject));
+  return endsOnCue && (last === ':' || last.startsWith('cont'));
+}
+
+function endsInsideBracket(tokens: readonly Token[]): boolean {
+  for (let index = tokens.length - 1; index >= 0; index -= 1) {
+    const key = tokens[index]?.key;
+    if (key === '(' || key === ')' || key === '.') return key === '(';
+  }
+  return false;
+}
+
+function endsInsideWord(tokens: readonly Token[]): boolean {
+  const last = tokens.at(-1);
+  if (last?.kind !== 'word' || !tokens.some(({ key }) => key === SEPARATOR)) return false;
+  const spelling = foldText(last.written);
+  if (spelling.length < 3)
+    return tokens.at(-2)?.key === SEPARATOR && !wordOf(last.key)?.isIngredient && !/[^a-z]/i.test(last.written);
+  return (last.repair === 'guess' || !wordOf(last.key)) && opensLongerWord(spelling);
+}
+
+/** Many database texts were cut at a field's length, in the middle of a bracket or a word: "xanthan gum, potassi". */
+export const endsAbruptly = (tokens: readonly Token[]): boolean => endsInsideBracket(tokens) || endsInsideWord(tokens);
