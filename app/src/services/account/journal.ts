@@ -1,6 +1,6 @@
 import { purchaseEditSchema, purchaseSchema, type Purchase, type PurchaseEdit } from '@scanner/core/model';
 import type { Change } from '../sync/changes';
-import { replayListed } from '../sync/replay';
+import { replayConsent, replayListed } from '../sync/replay';
 import { isSameData } from '../sync/state';
 import type { AccountContext } from './context';
 import { createList, type ListRow } from './lists';
@@ -66,7 +66,11 @@ export function createJournal({ replica, clock, random }: AccountContext) {
     edit: (id: string, edit: PurchaseEdit): Promise<void> => editMany([{ id, edit }]),
     remove: (id: string): Promise<void> => removeMany([id]),
     /** Undoes a delete. A deleted id is final, so the entry returns to its place under a new one. */
-    restore: (purchase: Purchase): Promise<Purchase> => add(purchase),
+    restore(purchase: Purchase): Promise<Purchase> {
+      // Consent may have been withdrawn since the delete.
+      const { healthDataGranted } = replayConsent(replica.state.consent, replica.outbox);
+      return add(healthDataGranted ? purchase : { ...purchase, knownConflictIds: [] });
+    },
 
     /** `month` is YYYY-MM. Every list is newest first: by day, then by when the entry was made. */
     inMonth: (month: string): Promise<PurchaseRow[]> => inRange({ from: month, before: endOf(month) }),

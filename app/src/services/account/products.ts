@@ -124,8 +124,8 @@ export function createProducts({ replica, api, clock }: AccountContext) {
     for (const key of replica.state.awaitedKeys) {
       const result = await fetchRecord(key);
       if (result.ok) continue;
+      if (isUnreachable(result.failure)) return result;
       // While the provider is down the catalogue can still answer for other codes.
-      if (refusalCode(result.failure) !== 'provider_unavailable') return result;
       outcome = result;
     }
     return outcome;

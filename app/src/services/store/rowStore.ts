@@ -92,14 +92,14 @@ export class RowStore {
   async get<Body>(kinds: RowKind[], ids: readonly string[]): Promise<Row<Body>[]> {
     const rows: Row<Body>[] = [];
     for (const batch of batches(ids)) {
-      const where = `kind IN (${marks(kinds)}) AND id IN (${marks(batch)})`;
+      const where = `WHERE kind IN (${marks(kinds)}) AND id IN (${marks(batch)})`;
       rows.push(...(await this.select<Body>(where, [...kinds, ...batch])));
     }
     return rows;
   }
 
   all<Body>(kind: RowKind): Promise<Row<Body>[]> {
-    return this.select('kind = ?', [kind]);
+    return this.select('WHERE kind = ?', [kind]);
   }
 
   /** Highest position first. A row without one is in no list. */
@@ -107,8 +107,14 @@ export class RowStore {
     const { from = '', before = AFTER_EVERY_POSITION, productKey, limit = -1 } = range;
     const where = 'kind = ? AND position >= ? AND position < ? ORDER BY position DESC LIMIT ?';
     return productKey === undefined
-      ? this.select(where, [kind, from, before, limit])
-      : this.select(`product = ? AND ${where}`, [this.productId(productKey), kind, from, before, limit]);
+      ? this.select(`WHERE ${where}`, [kind, from, before, limit])
+      : this.select(`INDEXED BY rows_by_product WHERE product = ? AND ${where}`, [
+          this.productId(productKey),
+          kind,
+          from,
+          before,
+          limit,
+        ]);
   }
 
   /** The months that a kind's positions start with, newest first. */
@@ -166,8 +172,8 @@ export class RowStore {
     return [kind, id, position ?? null, product, this.cipher.seal(body, `${kind}/${id}`)];
   }
 
-  private async select<Body>(where: string, params: SqlValue[]): Promise<Row<Body>[]> {
-    const rows = await this.database.all<SealedRow>(`SELECT kind, id, body FROM rows WHERE ${where}`, params);
+  private async select<Body>(clauses: string, params: SqlValue[]): Promise<Row<Body>[]> {
+    const rows = await this.database.all<SealedRow>(`SELECT kind, id, body FROM rows ${clauses}`, params);
     return rows.map((row) => this.open<Body>(row));
   }
 

@@ -1,7 +1,9 @@
 // What a change of consent erases from the device.
 import { NO_HEALTH_FIELDS, type Consent, type ProductNotes, type Profile, type Purchase } from '@scanner/core/model';
-import { isWithdrawal, type Change, type QueuedChange } from './changes';
+import type { Change, QueuedChange } from './changes';
 import type { Draft } from './draft';
+import { sameContent } from './profileMerge';
+import { replayConsent } from './replay';
 import { isSameData } from './state';
 
 const bareProfile = (profile: Profile): Profile => ({ ...profile, ...NO_HEALTH_FIELDS });
@@ -18,8 +20,10 @@ function withoutHealthData(change: Change): Change | undefined {
   switch (change.type) {
     case 'setConsent':
       return change.granted ? undefined : change;
-    case 'saveProfile':
-      return { ...change, profile: bareProfile(change.profile), base: change.base && bareProfile(change.base) };
+    case 'saveProfile': {
+      const [profile, base] = [bareProfile(change.profile), change.base && bareProfile(change.base)];
+      return base && sameContent(profile, base) ? undefined : { ...change, profile, base };
+    }
     case 'addPurchase':
       return { ...change, purchase: barePurchase(change.purchase) };
     case 'editPurchase': {
@@ -64,9 +68,10 @@ export async function learnConsent(draft: Draft, consent: Consent): Promise<void
   draft.set({ consent });
   if (filled === 'nothing' && draft.outbox.entries.length === 0) return;
 
+  const isOurs = draft.outbox.consentChoices.some(({ granted, at }) => !granted && at === consent.withdrawnAt);
   // The erasing may also take what was written since the change, so those feeds are read again.
-  if (consent.withdrawnAt !== known.withdrawnAt) {
-    const wasGranted = known.healthDataGranted || draft.outbox.about({ kind: 'consent', id: '' }).length > 0;
+  if (consent.withdrawnAt !== known.withdrawnAt && !isOurs) {
+    const wasGranted = replayConsent(known, draft.outbox).healthDataGranted;
     await eraseHealthData(draft);
     draft.set({ revisions: { ...revisions, profiles: 0, notes: 0, journal: 0 } });
     if (wasGranted) draft.set({ notices: [...new Set([...notices, 'withdrawnElsewhere' as const])] });
@@ -78,8 +83,7 @@ export async function learnConsent(draft: Draft, consent: Consent): Promise<void
 
 // A reply can be older than a choice that is still queued, and must not bring back what that choice erased.
 
-const isWithdrawing = (draft: Draft) =>
-  draft.outbox.about({ kind: 'consent', id: '' }).some(({ change }) => isWithdrawal(change));
+const isWithdrawing = (draft: Draft) => draft.outbox.consentChoices.some(({ granted }) => !granted);
 
 export const admitProfile = (draft: Draft, profile: Profile): Profile =>
   isWithdrawing(draft) ? bareProfile(profile) : profile;
@@ -89,6 +93,6 @@ export function confirmPurchase(draft: Draft, purchase: Purchase): void {
 }
 
 export function confirmNotes(draft: Draft, notes: ProductNotes): void {
-  const isChoosing = draft.outbox.about({ kind: 'consent', id: '' }).length > 0;
+  const isChoosing = draft.outbox.consentChoices.length > 0;
   draft.notes.set(notes.productKey, isChoosing ? bareNotes(notes) : notes);
 }

@@ -3,7 +3,7 @@ import type { RowAddress, RowStore, RowWrite } from '../store/rowStore';
 import { subjectOf, type Change } from './changes';
 import type { Outbox } from './outbox';
 import { LIST_RULES, replayListed, type Listed, type ListKind } from './replay';
-import type { AccountState } from './state';
+import { isSameData, type AccountState } from './state';
 
 export const STATE_ROW: RowAddress = { kind: 'value', id: 'state' };
 export const BASKET_ROW: RowAddress = { kind: 'value', id: 'basket' };
@@ -97,12 +97,15 @@ export class Draft implements Contents {
 
   /** A row holds the confirmed record, but is filed where the record with its queued changes belongs. */
   private async planList<Kind extends ListKind>(plan: Plan, kind: Kind, changedIds: string[]): Promise<void> {
-    const confirmed = new Map(this.confirmed[kind]);
-    const unread = changedIds.filter((id) => !confirmed.has(id));
-    for (const id of unread) confirmed.set(id, null);
-    for (const { id, body } of await this.rows.get<Listed[Kind] | null>([kind], unread)) confirmed.set(id, body);
+    const [confirmed, changed] = [this.confirmed[kind], new Set(changedIds)];
+    const ids = [...new Set([...changed, ...confirmed.keys()])];
+    const stored = new Map((await this.rows.get<Listed[Kind] | null>([kind], ids)).map(({ id, body }) => [id, body]));
 
-    for (const [id, body] of confirmed) {
+    for (const id of ids) {
+      const held = stored.get(id) ?? null;
+      const body = confirmed.has(id) ? (confirmed.get(id) ?? null) : held;
+      // A pull brings back our own changes too; the screens need not hear of them twice.
+      if (!changed.has(id) && isSameData(body, held)) continue;
       const shown = replayListed({ kind, id }, body, this.outbox);
       const position = shown ? LIST_RULES[kind].positionOf(shown) : undefined;
       if (shown ?? body) plan.puts.push({ kind, id, body, position, productKey: (shown ?? body)?.productKey });

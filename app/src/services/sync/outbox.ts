@@ -14,6 +14,12 @@ export class Outbox {
     return this.entries.map(({ change }) => change);
   }
 
+  get consentChoices(): { granted: boolean; at: string }[] {
+    return this.about({ kind: 'consent', id: '' }).flatMap(({ change }) =>
+      change.type === 'setConsent' ? change : [],
+    );
+  }
+
   find(id: string): QueuedChange | undefined {
     return this.entries.find((entry) => entry.id === id);
   }

@@ -69,7 +69,7 @@ export class ProductCache {
     const held = this.entries.get(productKey);
     const { record, confirmedNotes = { productKey } } = { ...held, ...written };
     const { label, analysis } = replayNotes(confirmedNotes, this.pending.outbox);
-    const awaitingLookup = this.pending.state.awaitedKeys.includes(productKey) || undefined;
+    const awaitingLookup = (!record && this.pending.state.awaitedKeys.includes(productKey)) || undefined;
     const shown = keepIfSame(held?.shown, { productKey, record, label, analysis, awaitingLookup });
     this.entries.set(productKey, { record, confirmedNotes, shown });
   }

@@ -23,6 +23,7 @@ function markRead(draft: Draft, feed: Feed, revision: number): void {
 
 /** Fetches the user, the consent and, if they may have changed, the profiles. Gives the account's revision. */
 export async function pullAccount(replica: Replica, api: Api): Promise<ApiResult<number>> {
+  const userBefore = replica.state.user;
   const account = await api.request({ path: '/me', reply: accountSchema });
   if (!account.ok) return account;
   const { user, consent, revision } = account.value;
@@ -30,7 +31,8 @@ export async function pullAccount(replica: Replica, api: Api): Promise<ApiResult
   await replica.update((draft) => {
     // A server restored from a backup counts from an earlier revision.
     if (Object.values(draft.state.revisions).some((read) => read > revision)) draft.set({ revisions: NOTHING_READ });
-    draft.set({ user });
+    // A purchase made while this answer travelled is newer than it.
+    if (draft.state.user === userBefore) draft.set({ user });
     // A new grant waits for its profiles: alone, it would say that allergies were checked before we have them.
     return consent.healthDataGranted && consent.withdrawnAt === draft.state.consent.withdrawnAt
       ? undefined
@@ -62,7 +64,7 @@ export async function pullRecords(replica: Replica, api: Api, clock: Clock, revi
     feed: Feed,
     path: string,
     reply: z.ZodType<Page<Item>>,
-    take: (draft: Draft, page: Page<Item>) => void,
+    take: (draft: Draft, page: Page<Item>) => void | Promise<void>,
   ): Promise<ApiResult> {
     const since = replica.state.revisions[feed];
     if (since >= revision) return DONE;
@@ -74,8 +76,8 @@ export async function pullRecords(replica: Replica, api: Api, clock: Clock, revi
       const page: Page<Item> = result.value;
       // The next page travels while this one is stored.
       coming = page.next === null ? undefined : fetchPage(page.next);
-      await replica.update((draft) => {
-        take(draft, page);
+      await replica.update(async (draft) => {
+        await take(draft, page);
         storeRecords(draft, page.products);
         markRead(draft, feed, page.next === null ? Math.max(page.revision, revision) : page.revision);
       });
@@ -89,13 +91,14 @@ export async function pullRecords(replica: Replica, api: Api, clock: Clock, revi
   if (!notes.ok) return notes;
 
   const recently = new Date(clock.now().getTime() - RECENT_SCAN_MS).toISOString();
-  const scans = await pullFeed('scans', '/scans', scanPage, (draft, { items, deletedIds }) => {
+  const scans = await pullFeed('scans', '/scans', scanPage, async (draft, { items, deletedIds }) => {
     for (const scan of items) draft.confirmed.scan.set(scan.id, scan);
     for (const id of deletedIds) draft.confirmed.scan.set(id, null);
-    awaitLookups(
-      draft,
-      items.filter(({ scannedAt }) => scannedAt > recently).map(({ productKey }) => productKey),
+    const recent = new Map(
+      items.filter(({ scannedAt }) => scannedAt > recently).map((scan) => [scan.id, scan.productKey]),
     );
+    for (const ours of await draft.rows.get(['scan'], [...recent.keys()])) recent.delete(ours.id);
+    awaitLookups(draft, [...recent.values()]);
   });
   if (!scans.ok) return scans;
 

@@ -58,10 +58,7 @@ export const replayUser = (confirmed: User, outbox: Outbox): User =>
   );
 
 export const replayConsent = (confirmed: Consent, outbox: Outbox): Consent =>
-  outbox.changes.reduce(
-    (consent, change) => (change.type === 'setConsent' ? consentAfter(consent, change.granted, change.at) : consent),
-    confirmed,
-  );
+  outbox.consentChoices.reduce((consent, { granted, at }) => consentAfter(consent, granted, at), confirmed);
 
 export function replayProfiles(confirmed: readonly Profile[], outbox: Outbox): Profile[] {
   const family = new Map(confirmed.map((profile) => [profile.id, profile]));

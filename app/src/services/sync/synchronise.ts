@@ -18,8 +18,10 @@ export function createSynchronise(replica: Replica, api: Api, clock: Clock): () 
   }
 
   return async () => {
-    // A new store must know of any withdrawal of consent before it sends what was rescued from a damaged one.
-    let account = replica.state.filled === 'nothing' ? await pullAccount(replica, api) : undefined;
+    // Two cases must learn of another device's withdrawal first: changes rescued into a new store, and a withdrawal
+    // of ours with a grant behind it, since ours would cover theirs up and the grant would then undo it.
+    const looksFirst = replica.state.filled === 'nothing' || replica.outbox.consentChoices.length > 1;
+    let account = looksFirst ? await pullAccount(replica, api) : undefined;
     if (account?.ok === false) return account;
 
     const paidUntil = replica.state.user.tierExpiresAt;

@@ -1,0 +1,4 @@
+export { ok, useServer } from '../../../server/test/support';
+export * from './device';
+export * from './disk';
+export * from './household';
