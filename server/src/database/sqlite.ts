@@ -24,7 +24,7 @@ function openFile(file: string): SqliteDatabase {
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
   database.pragma('secure_delete = ON');
-  // SQLite's own wait for a lock would stop the whole process: see `PatientDriver`.
+  // SQLite's own wait for a lock would stop the whole process: see `patient`.
   database.pragma('busy_timeout = 0');
 
   // Kysely prepares every query anew, which costs more than a read by key does.
@@ -45,23 +45,27 @@ function openFile(file: string): SqliteDatabase {
 const isLocked = (error: unknown) => error instanceof Sqlite.SqliteError && error.code.startsWith('SQLITE_BUSY');
 
 /** Waits for another process's write lock on a timer, and often enough to slip in between an import's batches. */
+const patient = (connection: DatabaseConnection): DatabaseConnection => ({
+  streamQuery: (query) => connection.streamQuery(query),
+  async executeQuery(query) {
+    for (let deadline; ; await sleep(LOCK_POLL_MS)) {
+      try {
+        return await connection.executeQuery(query);
+      } catch (error) {
+        deadline ??= performance.now() + LOCK_TIMEOUT_MS;
+        if (!isLocked(error) || performance.now() > deadline) throw error;
+      }
+    }
+  },
+});
+
 class PatientDriver extends SqliteDriver {
+  /** SQLite has one connection, which callers take in turns. */
+  #connection?: DatabaseConnection;
+
   override async acquireConnection(): Promise<DatabaseConnection> {
     const connection = await super.acquireConnection();
-    return {
-      streamQuery: (query) => connection.streamQuery(query),
-      async executeQuery(query) {
-        const deadline = performance.now() + LOCK_TIMEOUT_MS;
-        for (;;) {
-          try {
-            return await connection.executeQuery(query);
-          } catch (error) {
-            if (!isLocked(error) || performance.now() > deadline) throw error;
-            await sleep(LOCK_POLL_MS);
-          }
-        }
-      },
-    };
+    return (this.#connection ??= patient(connection));
   }
 }
 

@@ -1,5 +1,5 @@
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
+import helmet from 'helmet';
 import type { Config } from '../config';
 import { ApiError } from '../errors';
 import type { App } from './types';
@@ -24,11 +24,13 @@ const CONTENT_SECURITY_POLICY = {
 export async function protect(app: App, config: Config): Promise<void> {
   const isProduction = config.mode === 'production';
 
-  await app.register(helmet, {
+  // Made once: Fastify's plugin for it parses these options again on every request.
+  const addHeaders = helmet({
     contentSecurityPolicy: { useDefaults: false, directives: CONTENT_SECURITY_POLICY },
     strictTransportSecurity: isProduction,
     xFrameOptions: { action: 'deny' },
   });
+  app.addHook('onRequest', (request, reply, done) => addHeaders(request.raw, reply.raw, () => done()));
 
   if (isProduction) {
     app.addHook('onRequest', async (request) => {

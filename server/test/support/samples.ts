@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
-import type { Reply, Shopper } from './server';
+import type { Client, Reply } from './server';
 
 /** The body of a reply that has to be a success. */
 export async function ok(sent: Promise<Reply>) {
@@ -18,17 +18,17 @@ export async function refusal(sent: Promise<Reply>) {
 /** A key that no catalogue holds. */
 export const PRODUCT_KEY = '4006381333931';
 
-export const addProfile = (shopper: Shopper, fields = {}) =>
+export const addProfile = (shopper: Client, fields = {}) =>
   ok(shopper.put('/profiles', { id: randomUUID(), name: 'Minh', birthYear: 1990, ...fields }));
 
-export const addScan = (shopper: Shopper, memberIds: string[], fields = {}) =>
+export const addScan = (shopper: Client, memberIds: string[], fields = {}) =>
   ok(shopper.post('/scans', { id: randomUUID(), productKey: PRODUCT_KEY, memberIds, ...fields }));
 
-export const addPurchase = (shopper: Shopper, scanId: string, fields = {}) =>
+export const addPurchase = (shopper: Client, scanId: string, fields = {}) =>
   ok(shopper.post('/journal', { id: randomUUID(), scanId, quantity: 1, boughtOn: '2026-03-14', ...fields }));
 
 /** Buys enough for a monthly report, and has it stored. */
-export async function addReport(shopper: Shopper, scanId: string) {
+export async function addReport(shopper: Client, scanId: string) {
   for (let count = 0; count < 5; count += 1) await addPurchase(shopper, scanId);
   await ok(shopper.get('/reports/2026-03'));
 }
@@ -51,7 +51,7 @@ export const analysisOf = (profileIds: string[], ingredient: string, analysedAt 
 });
 
 /** Gives a premium, consenting account one of everything, each touched by a peanut allergy and diabetes. */
-export async function fillAccount(shopper: Shopper) {
+export async function fillAccount(shopper: Client) {
   const profile = await addProfile(shopper, {
     name: 'Bảo Ngọc',
     birthYear: 1990,
