@@ -1,13 +1,13 @@
 import type { Reading } from '../types';
 import { lettersIn, quantileByLetters, scaled, sum, type Line } from './geometry';
 import type { FindLines } from './lineFinder';
-import { confidenceOf } from './mergeReadings';
 import { draw, type Pixels } from './pixels';
 import { inReadingOrder, splitByDirection, turnedOver, type Run } from './readingOrder';
 import { readLine, ROOM_FOR_WORDS, type Readers } from './readLine';
 import { straighten } from './straighten';
 import { summarise } from './summarise';
-import type { ReadWords, Word } from './wordReader';
+import type { ReadWords } from './wordReader';
+import { confidenceOf, textOf, type Word } from './words';
 
 export interface Models extends Readers {
   findLines: FindLines;
@@ -54,7 +54,7 @@ export async function readPhoto(
   let share = SHARE_FOR_FINDING;
   for (const line of ordered) {
     onProgress(share);
-    read.push(await readLine(pixels, line, [], models));
+    read.push(await readLine(pixels, line, textOf(read.slice(-2).flat()), models));
     share += sharePerLetter * lettersIn(line);
   }
   return summarise(read);

@@ -1,6 +1,5 @@
 import type { Reading } from '../types';
-import { confidenceOf } from './mergeReadings';
-import type { Word } from './wordReader';
+import { confidenceOf, textOf, type Word } from './words';
 
 /** Under this a line is a barcode, a logo or a script that the reader lacks. */
 const LEGIBLE = 0.25;
@@ -10,7 +9,7 @@ const SHORTEST_LIST = 40;
 export function summarise(lines: Word[][]): Reading {
   const text = lines
     .filter((words) => confidenceOf(words) >= LEGIBLE)
-    .map((words) => words.map((word) => word.text).join(' '))
+    .map(textOf)
     .filter((line) => /[\p{L}\d]/u.test(line))
     .join('\n')
     .normalize('NFC');

@@ -7,7 +7,8 @@ export interface TextMap {
   height: number;
 }
 
-const ON_CORE = 0.4;
+/** The first finds faint print. The others part lines that it joined. */
+const THRESHOLDS = [0.4, 0.8, 0.97];
 const LEAST_MEAN_CHANCE = 0.6;
 const FEWEST_PIXELS = 24;
 /** The model marks a band through the middle of the letters. A line is this many times as tall as that band. */
@@ -15,22 +16,22 @@ const HEIGHT_PER_CORE = 2.7;
 /** Bends shorter than this many cores come from tall and hanging letters, not from the pack. */
 const SMOOTHING_CORES = 5;
 
-function* patches({ chances, width }: TextMap): Generator<Point[]> {
+/** The touching groups among `pixels` whose chance is at least `least`. */
+function* patches({ chances, width }: TextMap, pixels: Iterable<number>, least: number): Generator<number[]> {
   const seen = new Uint8Array(chances.length);
-  for (let first = 0; first < chances.length; first += 1) {
-    if (seen[first] || chances[first]! < ON_CORE) continue;
+  for (const first of pixels) {
+    if (seen[first] || chances[first]! < least) continue;
     seen[first] = 1;
-    const pixels = [first];
-    for (const pixel of pixels) {
+    const patch = [first];
+    for (const pixel of patch) {
       const x = pixel % width;
       for (const next of [pixel - width, pixel + width, x > 0 ? pixel - 1 : -1, x < width - 1 ? pixel + 1 : -1]) {
-        if (seen[next] !== 0 || chances[next]! < ON_CORE) continue;
+        if (seen[next] !== 0 || chances[next]! < least) continue;
         seen[next] = 1;
-        pixels.push(next);
+        patch.push(next);
       }
     }
-    if (pixels.length < FEWEST_PIXELS || mean(pixels.map((pixel) => chances[pixel]!)) < LEAST_MEAN_CHANCE) continue;
-    yield pixels.map((pixel) => ({ x: (pixel % width) + 0.5, y: Math.floor(pixel / width) + 0.5 }));
+    if (patch.length >= FEWEST_PIXELS && mean(patch.map((pixel) => chances[pixel]!)) >= LEAST_MEAN_CHANCE) yield patch;
   }
 }
 
@@ -55,7 +56,8 @@ function fitAt(points: Point[], x: number, reach: number): number {
   return centre.y + slope * (x - centre.x);
 }
 
-function trace(patch: Point[]): Line {
+/** A patch turned level, as the heights of its pixels at each step along it. */
+function levelled(patch: Point[]) {
   const axis = longAxis(patch);
   const columns = new Map<number, number[]>();
   for (const pixel of patch) {
@@ -64,8 +66,20 @@ function trace(patch: Point[]): Line {
     columns.set(Math.floor(x), column);
     column.push(y);
   }
+  return { axis, columns };
+}
+
+type Levelled = ReturnType<typeof levelled>;
+
+/** Two lines that touch somewhere have a gap between them elsewhere. */
+function isSeveralLines({ columns }: Levelled): boolean {
+  const gapped = [...columns.values()].filter((ys) => Math.max(...ys) - Math.min(...ys) > 1.2 * ys.length + 2);
+  return gapped.length > 0.15 * columns.size;
+}
+
+function trace({ axis, columns }: Levelled): Line {
   const middles = [...columns].map(([x, ys]) => ({ x: x + 0.5, y: mean(ys) }));
-  const core = patch.length / columns.size;
+  const core = mean([...columns.values()].map((ys) => ys.length));
   const height = core * HEIGHT_PER_CORE;
   const left = Math.min(...columns.keys()) - height * 0.4;
   const right = Math.max(...columns.keys()) + 1 + height * 0.4;
@@ -78,4 +92,13 @@ function trace(patch: Point[]): Line {
 }
 
 /** Follows each line along its own curve: a box around a line on a jar would take in its neighbours. */
-export const traceLines = (map: TextMap): Line[] => [...patches(map)].map(trace);
+export function traceLines(map: TextMap, pixels: Iterable<number> = map.chances.keys(), attempt = 0): Line[] {
+  return [...patches(map, pixels, THRESHOLDS[attempt]!)].flatMap((patch) => {
+    const shape = levelled(
+      patch.map((pixel) => ({ x: (pixel % map.width) + 0.5, y: Math.floor(pixel / map.width) + 0.5 })),
+    );
+    return isSeveralLines(shape) && attempt + 1 < THRESHOLDS.length
+      ? traceLines(map, patch, attempt + 1)
+      : [trace(shape)];
+  });
+}

@@ -1,11 +1,7 @@
 import loadCore from 'tesseract.js-core/tesseract-core-simd-lstm.js';
 import { LANGUAGES, type Language } from '../page/readerFiles';
 import { inkOnPaper, type Pixels } from './pixels';
-
-export interface Word {
-  text: string;
-  confidence: number;
-}
+import type { Word } from './words';
 
 export type ReadWords = (strip: Pixels, language: Language) => Word[];
 
