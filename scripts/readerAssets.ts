@@ -5,7 +5,10 @@ import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 import { build } from 'esbuild';
-import { READER_FOLDER, readerScript, type ReaderFile } from '../app/src/services/textReader/page/readerFiles';
+// Types only: Playwright loads this file, and would take the app's modules for CommonJS.
+import type { READER_FOLDER, ReaderFile } from '../app/src/services/textReader/page/readerFiles';
+
+const FOLDER: typeof READER_FOLDER = 'reader';
 
 const appFile = (path: string) => fileURLToPath(new URL(`../app/${path}`, import.meta.url));
 const { resolve } = createRequire(appFile('package.json'));
@@ -43,11 +46,11 @@ const CONTENTS: Record<ReaderFile, () => Promise<string>> = {
 
 /** Puts the text reader's code and models where the web app and the phones' hidden page load them from. */
 export async function copyReaderAssets(publicDir: string): Promise<void> {
-  const folder = join(publicDir, READER_FOLDER);
+  const folder = join(publicDir, FOLDER);
   await mkdir(folder, { recursive: true });
   await Promise.all(
     Object.entries(CONTENTS).map(async ([name, read]) =>
-      writeFile(join(folder, `${name}.js`), readerScript(await read())),
+      writeFile(join(folder, `${name}.js`), `document.currentScript.contents = ${JSON.stringify(await read())};\n`),
     ),
   );
 }

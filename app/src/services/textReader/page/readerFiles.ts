@@ -15,9 +15,6 @@ const READER_FILES = ['worker', ...BINARY_FILES] as const;
 export type BinaryFile = (typeof BINARY_FILES)[number];
 export type ReaderFile = (typeof READER_FILES)[number];
 
-export const readerScript = (contents: string): string =>
-  `document.currentScript.contents = ${JSON.stringify(contents)};`;
-
 function loadFile(folder: string, name: ReaderFile): Promise<string> {
   const script: HTMLScriptElement & { contents?: string } = document.createElement('script');
   return new Promise<string>((resolve, reject) => {
