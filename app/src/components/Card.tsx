@@ -1,0 +1,42 @@
+import type { ViewProps } from 'react-native';
+import { RADIUS, SPACE, themedStyles, usePalette, type Tone } from '../theme';
+import { Column } from './Layout';
+import { Text } from './Text';
+
+interface Props extends ViewProps {
+  title?: string;
+  /** Colours the border. */
+  tone?: Tone;
+}
+
+export function Card({ title, tone, style, children, ...props }: Props) {
+  const { tones } = usePalette();
+  return (
+    <Column {...props} style={[useSurfaces().card, tone && { borderColor: tones[tone].edge }, style]}>
+      {title !== undefined && (
+        <Text variant="heading" role="heading">
+          {title}
+        </Text>
+      )}
+      {children}
+    </Column>
+  );
+}
+
+/** The grounds of cards and list rows, for parts that need one on another element. */
+export const useSurfaces = themedStyles(({ card, hairline }) => {
+  const surface = { backgroundColor: card, borderWidth: 1, borderColor: hairline };
+  return {
+    card: { ...surface, borderRadius: RADIUS.card, padding: SPACE.card },
+    row: {
+      ...surface,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: 12,
+      borderRadius: RADIUS.row,
+      paddingHorizontal: SPACE.section,
+      paddingVertical: 12,
+      minHeight: 52,
+    },
+  };
+});

@@ -1,0 +1,46 @@
+import { isConsentAnswered } from '@scanner/core/model';
+import { useEffect } from 'react';
+import { useAccount, useConsent } from '../hooks/data';
+import { useLanguage } from '../i18n';
+import { AlternativesScreen } from '../screens/alternatives/AlternativesScreen';
+import { ProfileScreen } from '../screens/family/ProfileScreen';
+import { ConsentScreen } from '../screens/onboarding/ConsentScreen';
+import { ResultScreen } from '../screens/result/ResultScreen';
+import { DisclaimerScreen } from '../screens/settings/DisclaimerScreen';
+import { SourcesScreen } from '../screens/settings/SourcesScreen';
+import { SyncProblemsScreen } from '../screens/sync/SyncProblemsScreen';
+import { BARE, Stack } from './stack';
+import { Tabs } from './Tabs';
+
+/** Tells the server the language in use here. It does not follow the server's, or two devices would take turns. */
+function useReportedLanguage(): void {
+  const account = useAccount();
+  const language = useLanguage();
+  useEffect(() => {
+    if (account.snapshot.getState().user.locale !== language) void account.setLocale(language);
+  }, [account, language]);
+}
+
+export function SignedInStack() {
+  const answered = isConsentAnswered(useConsent());
+  useReportedLanguage();
+  return (
+    <Stack.Navigator screenOptions={BARE}>
+      {answered ? (
+        <>
+          <Stack.Screen name="Tabs" component={Tabs} />
+          {/* A verdict appears at once, with no slide. */}
+          <Stack.Screen name="Result" component={ResultScreen} options={{ animation: 'none' }} />
+          <Stack.Screen name="Alternatives" component={AlternativesScreen} />
+          <Stack.Screen name="Profile" component={ProfileScreen} />
+          <Stack.Screen name="ConsentReview" component={ConsentScreen} />
+          <Stack.Screen name="SyncProblems" component={SyncProblemsScreen} />
+          <Stack.Screen name="Disclaimer" component={DisclaimerScreen} />
+          <Stack.Screen name="Sources" component={SourcesScreen} />
+        </>
+      ) : (
+        <Stack.Screen name="Consent" component={ConsentScreen} />
+      )}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,6 @@
+import { openSettings } from 'expo-linking';
+
+export const openCameraSettings = (): Promise<void> => openSettings();
+
+/** A phone has its own barcode decoder. */
+export const prepareDecoder = (): void => {};

@@ -1,0 +1,3 @@
+import { ensureWebBuild } from '../../scripts/expo';
+
+export default ensureWebBuild;

@@ -1,0 +1,3 @@
+import { exportApp } from './expo';
+
+await exportApp(process.argv.slice(2));
