@@ -1,0 +1,1 @@
+export { usePremium } from './usePremium';
