@@ -1,5 +1,7 @@
-import { getDaysInMonth, getISODay, parseISO } from 'date-fns';
 import { daysInWeek } from 'date-fns/constants';
+import { getDaysInMonth } from 'date-fns/getDaysInMonth';
+import { getISODay } from 'date-fns/getISODay';
+import { parseISO } from 'date-fns/parseISO';
 import type { Week } from '../api';
 import { tallyLevels, type Level } from '../model';
 
