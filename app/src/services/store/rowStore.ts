@@ -1,3 +1,4 @@
+import { hexToBytes } from '@noble/ciphers/utils.js';
 import type { Cipher } from './cipher';
 import type { SqlDatabase, SqlValue } from './platform';
 
@@ -27,14 +28,14 @@ export interface ListRange {
   limit?: number;
 }
 
-type SealedRow = RowAddress & { body: Uint8Array };
+type SealedRow = RowAddress & { hex: string };
 type Statement = [sql: string, params: SqlValue[]];
 
 export class DamagedStoreError extends Error {}
 
 // `secure_delete` overwrites what a withdrawal of consent erases, and a rollback journal keeps no old pages after.
 const SET_UP = `
-  PRAGMA journal_mode = TRUNCATE;
+  PRAGMA journal_mode = DELETE;
   PRAGMA synchronous = FULL;
   PRAGMA secure_delete = ON;
   CREATE TABLE IF NOT EXISTS rows (
@@ -42,6 +43,9 @@ const SET_UP = `
   );
   CREATE INDEX IF NOT EXISTS rows_by_position ON rows (kind, position) WHERE position IS NOT NULL;
   CREATE INDEX IF NOT EXISTS rows_by_product ON rows (product, kind, position) WHERE product IS NOT NULL;`;
+
+// On the web expo-sqlite hands back a blob as a view of memory that the next row overwrites, so it is read as text.
+const SELECT_ROWS = 'SELECT kind, id, hex(body) AS hex FROM rows';
 
 // Hops down the index a month at a time, where DISTINCT would read every row.
 const MONTHS = `
@@ -125,7 +129,7 @@ export class RowStore {
 
   /** The rows of a kind that can still be read, from a damaged store. */
   async salvage<Body>(kind: RowKind): Promise<Row<Body>[]> {
-    const rows = await this.database.all<SealedRow>('SELECT kind, id, body FROM rows WHERE kind = ?', [kind]);
+    const rows = await this.database.all<SealedRow>(`${SELECT_ROWS} WHERE kind = ?`, [kind]);
     return rows.flatMap((row) => {
       try {
         return [this.open<Body>(row)];
@@ -173,13 +177,13 @@ export class RowStore {
   }
 
   private async select<Body>(clauses: string, params: SqlValue[]): Promise<Row<Body>[]> {
-    const rows = await this.database.all<SealedRow>(`SELECT kind, id, body FROM rows ${clauses}`, params);
+    const rows = await this.database.all<SealedRow>(`${SELECT_ROWS} ${clauses}`, params);
     return rows.map((row) => this.open<Body>(row));
   }
 
-  private open<Body>({ kind, id, body }: SealedRow): Row<Body> {
+  private open<Body>({ kind, id, hex }: SealedRow): Row<Body> {
     try {
-      return { kind, id, body: this.cipher.open(body, `${kind}/${id}`) as Body };
+      return { kind, id, body: this.cipher.open(hexToBytes(hex), `${kind}/${id}`) as Body };
     } catch (cause) {
       throw new DamagedStoreError(`A stored ${kind} cannot be read.`, { cause });
     }
