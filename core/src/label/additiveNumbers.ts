@@ -1,7 +1,8 @@
 import { ADDITIVE_ROLE_WORDS } from '../vocabulary';
 import { foldText } from '../text';
 import { once } from './lexicon';
-import { keyOf, type Token } from './tokens';
+import { keyOf } from './keys';
+import type { Token } from './tokens';
 
 /** "322i" is a kind of 322, but "150d" and "150a" are different additives. */
 const NUMBER = /^(e|ins)?([1-9]\d{2}|1[0-5]\d{2})([a-h])?(?:i{1,3}|iv|vi{0,3})?$/;
@@ -19,7 +20,7 @@ export function unifyAdditiveNumbers(tokens: Token[]): Token[] {
   let afterRole = false;
 
   tokens.forEach((token, index) => {
-    const number = token.spelling.length > 2 && token.kind !== 'mark' ? NUMBER.exec(token.spelling) : null;
+    const number = !token.word && token.spelling.length > 2 ? NUMBER.exec(token.spelling) : null;
     if (!number) {
       const closesSubtype = token.key === ')' && /^i+$/.test(tokens[index - 1]?.key ?? '');
       afterRole = roles().has(token.key) || (afterRole && (LIST_WORDS.has(token.key) || closesSubtype));

@@ -17,13 +17,15 @@ const partsByOpening = once(() => indexWords((word) => (word.isPart ? [word.spel
 
 /** What may follow a part: German joins with these, and they are the plural endings too. */
 const JOINT = /^(?:e?[ns]?|e[rm])\d*$/;
+/** What may be stuck to the front: an amount, or a word too short to be a part, as in "farine deblé". */
+const LEAD_IN = /^\d*(?:d[eiu]?|et|of|y)?$/;
 const LEFTOVER_COST = 2;
 const PART_COST = 1;
 
 /** The fewest known words that cover the most letters. */
 function bestCover(spelling: string): Part[] {
-  const costs: number[] = new Array<number>(spelling.length + 1).fill(0);
-  const chosen: (Word | undefined)[] = new Array<undefined>(spelling.length).fill(undefined);
+  const costs = new Array<number>(spelling.length + 1).fill(0);
+  const chosen = new Array<Word | undefined>(spelling.length);
   const index = partsByOpening();
 
   for (let at = spelling.length - 1; at >= 0; at -= 1) {
@@ -57,7 +59,7 @@ export function splitCompound(spelling: string): Split {
   const parts = spelling.length < SHORTEST_COMPOUND ? [] : bestCover(spelling);
   const isWhole =
     parts.length > 0 &&
-    /^\d*$/.test(spelling.slice(0, parts[0]?.offset)) &&
+    LEAD_IN.test(spelling.slice(0, parts[0]?.offset)) &&
     parts.every(({ word, offset }, at) => {
       const joint = spelling.slice(offset + word.spelling.length, parts[at + 1]?.offset);
       if (!word.warns || word.isStem) return JOINT.test(joint);

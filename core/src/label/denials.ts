@@ -1,5 +1,5 @@
 import { LINK_WORDS } from '../vocabulary';
-import { wordOf } from './lexicon';
+
 import type { Match } from './phrases';
 import { SEPARATOR, startsLine, type Token } from './tokens';
 
@@ -38,7 +38,7 @@ function opensClaim(text: Text, cue: Match): boolean {
   for (let index = cue.from - 1; index >= cue.from - LONGEST_LEAD_IN; index -= 1) {
     const key = keyAt(text, index);
     if (key === '.') return true;
-    if (key === SEPARATOR || wordOf(key)?.isIngredient) break;
+    if (key === SEPARATOR || text.tokens[index]?.word?.isIngredient) break;
   }
   return false;
 }

@@ -1,7 +1,7 @@
 import { foldText } from '../text';
 import { LINK_WORDS } from '../vocabulary';
 import { opensLongerWord } from './compounds';
-import { wordOf } from './lexicon';
+
 import type { Match } from './phrases';
 import { SEPARATOR, type Token } from './tokens';
 
@@ -31,8 +31,8 @@ function endsInsideWord(tokens: readonly Token[]): boolean {
   if (last?.kind !== 'word' || !tokens.some(({ key }) => key === SEPARATOR)) return false;
   const spelling = foldText(last.written);
   if (spelling.length < 3)
-    return tokens.at(-2)?.key === SEPARATOR && !wordOf(last.key)?.isIngredient && !/[^a-z]/i.test(last.written);
-  return (last.repair === 'guess' || !wordOf(last.key)) && opensLongerWord(spelling);
+    return tokens.at(-2)?.key === SEPARATOR && !last.word?.isIngredient && !/[^a-z]/i.test(last.written);
+  return (last.repair === 'guess' || !last.word) && opensLongerWord(spelling);
 }
 
 /** Many database texts were cut at a field's length, in the middle of a bracket or a word: "xanthan gum, potassi". */

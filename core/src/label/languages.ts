@@ -1,5 +1,5 @@
 import type { TermLanguage } from '../vocabulary';
-import { wordOf } from './lexicon';
+
 import type { Token } from './tokens';
 
 /** Without their accents, Vietnamese syllables look like any language's scraps, so one or two prove little. */
@@ -11,7 +11,7 @@ export function languagesOf(tokens: readonly Token[]): Set<TermLanguage> {
   const languages = new Set<TermLanguage>();
   let syllables = 0;
   for (const token of tokens) {
-    const language = token.key.length > 2 && !token.repair ? wordOf(token.key)?.language : undefined;
+    const language = token.key.length > 2 && !token.repair ? token.word?.language : undefined;
     if (language === 'vi') syllables += hasAccents(token) ? ENOUGH_SYLLABLES : 1;
     else if (language) languages.add(language);
   }
@@ -21,12 +21,13 @@ export function languagesOf(tokens: readonly Token[]): Set<TermLanguage> {
 
 const lettersAndAccents = (word: string) => word.toLowerCase().replace(/đ/g, 'd\u0335').normalize('NFD');
 
-/** How a printed word's accents compare with a term's. A photo or a plain keyboard loses accents, but adds none. */
-export function compareAccents(printed: string, term: string): 'same' | 'fewer' | 'different' {
-  const seen = lettersAndAccents(printed);
+export const isWrittenAs = (printed: string, term: string): boolean =>
+  lettersAndAccents(printed) === lettersAndAccents(term);
+
+/** A photo or a plain keyboard loses accents but adds none, so "cà" cannot be "cá", though "ca" can. */
+export function couldBeWrittenAs(printed: string, term: string): boolean {
   const wanted = lettersAndAccents(term);
-  if (![...seen].every((character) => wanted.includes(character))) return 'different';
-  return [...wanted].every((character) => character < '\u0300' || seen.includes(character)) ? 'same' : 'fewer';
+  return [...lettersAndAccents(printed)].every((character) => wanted.includes(character));
 }
 
 export const hasAccents = (token: Token): boolean => token.written.toLowerCase() !== token.spelling;

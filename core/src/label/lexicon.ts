@@ -9,7 +9,7 @@ import {
   type TermLanguage,
   type Terms,
 } from '../vocabulary';
-import { keyOf } from './tokens';
+import { keyOf } from './keys';
 
 export type Sense = Exclude<keyof Subject, 'groupNames'>;
 
@@ -21,7 +21,7 @@ export interface Entry {
   language: TermLanguage;
   /** The term as the table writes it, for telling Vietnamese words apart by their accents. */
   written: string;
-  needs: 'nothing' | 'language' | 'accents';
+  needs: 'nothing' | 'language' | 'spelling';
 }
 
 export interface PhraseNode {
@@ -41,7 +41,7 @@ export interface Word {
   isStem: boolean;
   /** A misread word may be corrected to this one. */
   isTarget: boolean;
-  /** So frequent on labels that a guess at it is trusted in any language. */
+  /** So frequent on labels that a word one letter away is more likely this, misread, than anything else. */
   isCommon: boolean;
   /** May be one part of a compound. */
   isPart: boolean;
@@ -110,12 +110,12 @@ function describeWord(word: Word, entry: Entry, term: string): void {
 
   const { length } = word.spelling;
   word.isPart ||= length > 2;
-  word.isStem ||= isName && (length >= STEM_LENGTH || term.endsWith('*'));
+  word.isStem ||= isName && (length >= STEM_LENGTH || term.includes('*'));
   if (entry.language === 'other') return;
-  word.isCommon ||= term.endsWith('*') || term.endsWith('~');
+  word.isCommon ||= term.endsWith('~');
   // A guess may add a warning, but never the "free" that takes one away.
   const mayBeGuessed = standsAlone ? isName || entry.subject === 'precaution' : !entry.subject.startsWith('deny');
-  word.isTarget ||= mayBeGuessed && (length >= TARGET_LENGTH || word.isCommon);
+  word.isTarget ||= mayBeGuessed && (length >= TARGET_LENGTH - (standsAlone ? 0 : 1) || word.isCommon || word.isStem);
 }
 
 function addTerm({ phrases, words }: Lexicon, term: string, entry: Entry): void {
@@ -137,7 +137,7 @@ function addSubject(lexicon: Lexicon, subject: string, table: Subject, isCue: bo
     for (const [language, list] of byLanguage(table[sense])) {
       const written = splitTerms(list);
       splitTerms(foldText(list).replace(/['-]/g, ' ')).forEach((term, index) => {
-        const needs = term.endsWith('!') ? 'accents' : term.endsWith('?') ? 'language' : 'nothing';
+        const needs = term.endsWith('!') ? 'spelling' : term.endsWith('?') ? 'language' : 'nothing';
         addTerm(lexicon, term, { subject, isCue, sense, language, needs, written: written[index] ?? term });
       });
     }

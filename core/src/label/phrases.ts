@@ -1,7 +1,7 @@
 import type { Category } from '../model';
 import type { TermLanguage } from '../vocabulary';
-import { compareAccents, hasAccents } from './languages';
-import { lexicon, wordOf, type Entry, type PhraseNode, type Sense } from './lexicon';
+import { couldBeWrittenAs, hasAccents, isWrittenAs } from './languages';
+import { lexicon, type Entry, type PhraseNode, type Sense } from './lexicon';
 import type { Token } from './tokens';
 
 /** A vocabulary term found at the tokens from `from` up to, but not including, `to`. */
@@ -17,17 +17,25 @@ interface Label {
   tokens: readonly Token[];
   languages: ReadonlySet<TermLanguage>;
   category: Category;
+  /** Whether it is Vietnamese printed with its accents. */
+  isAccented: boolean;
 }
 
-function senseOfSingleWord(entry: Entry, token: Token, label: Label): Sense | undefined {
+/** For a word that means different things in different languages, or with different accents. */
+function senseOfAmbiguous(entry: Entry, token: Token, from: number, label: Label): Sense | undefined {
+  const term = entry.written.replace(/[?!]/, '');
+  if ((hasAccents(token) || entry.needs === 'spelling') && isWrittenAs(token.written, term)) return entry.sense;
+
   const inLanguage = label.languages.has(entry.language) || label.languages.size === 0;
-  const accents = compareAccents(token.written, entry.written.replace(/[?!]/, ''));
-  if (accents === 'same' && hasAccents(token)) return entry.sense;
-  if (entry.language !== 'vi' && entry.needs === 'language') return inLanguage ? entry.sense : undefined;
-  if (accents === 'different' || !inLanguage || token.repair) return undefined;
-  if (entry.needs !== 'accents') return entry.sense;
+  if (entry.language !== 'vi') {
+    const isWholeIngredient = token.key.length > 3 && standsUnexplained(label.tokens, from, from + 1);
+    return entry.needs === 'language' && (inLanguage || isWholeIngredient) ? entry.sense : undefined;
+  }
+
+  if (!inLanguage || token.repair || !couldBeWrittenAs(token.written, term)) return undefined;
+  if (entry.needs !== 'spelling') return entry.sense;
   // "me" is tamarind on a label that prints its accents, and may be sesame on one that does not.
-  return entry.language === 'vi' && !entry.isCue && !label.tokens.some(hasAccents) ? 'unspecified' : undefined;
+  return entry.isCue || label.isAccented ? undefined : 'unspecified';
 }
 
 function standsUnexplained(tokens: readonly Token[], from: number, to: number): boolean {
@@ -37,8 +45,8 @@ function standsUnexplained(tokens: readonly Token[], from: number, to: number): 
 }
 
 /** A word one letter away from a rare Italian fish is not that fish on a Brazilian label. */
-function isLikelyGuess({ language }: Entry, { key }: Token, { languages }: Label): boolean {
-  return key.length > 7 || wordOf(key)?.isCommon === true || languages.has(language) || languages.size === 0;
+function isLikelyGuess({ language }: Entry, { key, word }: Token, { languages }: Label): boolean {
+  return key.length > 7 || word?.isCommon || word?.isStem || languages.has(language) || languages.size === 0;
 }
 
 /** What the term means at this place, or undefined if its letters spell another word here. */
@@ -48,12 +56,12 @@ function senseAt(entry: Entry, from: number, to: number, label: Label): Sense | 
   const token = label.tokens[from];
   if (token?.repair === 'guess' && to - from === 1 && !isLikelyGuess(entry, token, label)) return undefined;
   if (!token || (entry.needs === 'nothing' && entry.language !== 'vi')) return entry.sense;
-  if (to - from === 1) return senseOfSingleWord(entry, token, label);
+  if (to - from === 1) return senseOfAmbiguous(entry, token, from, label);
   if (entry.sense !== 'lookalikes') return entry.sense;
 
   // "cà" in "cà chua" hides no fish, but a printed "cá" stays one.
   const spelt = label.tokens.slice(from, to).map((word) => word.written);
-  return compareAccents(spelt.join(''), entry.written) === 'different' ? undefined : entry.sense;
+  return couldBeWrittenAs(spelt.join(''), entry.written) ? entry.sense : undefined;
 }
 
 /** Every term on the label, in order. A term inside a longer one of the same subject is left out. */
@@ -75,6 +83,9 @@ export function matchPhrases(label: Label): Match[] {
     }
   };
 
-  for (let from = 0; from < tokens.length; from += 1) walk(root, from, from);
+  tokens.forEach(({ key }, from) => {
+    const node = root.next?.get(key);
+    if (node) walk(node, from, from + 1);
+  });
   return matches;
 }

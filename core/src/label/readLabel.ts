@@ -3,7 +3,7 @@ import { plainText, type PlainText } from '../text';
 import type { TermLanguage } from '../vocabulary';
 import { isAdditiveCode, unifyAdditiveNumbers } from './additiveNumbers';
 import { denialsOf, type Denials } from './denials';
-import { languagesOf } from './languages';
+import { hasAccents, languagesOf } from './languages';
 import { matchPhrases, type Match } from './phrases';
 import { readabilityOf, type Readability } from './readability';
 import { repairWords } from './repair';
@@ -79,7 +79,12 @@ export function readLabel(stored: string, category: Category = 'food'): Reading 
   const tokens = wordsOf(plain.text);
   const languages = languagesOf(tokens);
 
-  const matches = matchPhrases({ tokens, languages, category });
+  const matches = matchPhrases({
+    tokens,
+    languages,
+    category,
+    isAccented: (languages.has('vi') || languages.size === 0) && tokens.some(hasAccents),
+  });
   const cues = matches.filter((match) => match.isCue && match.sense !== 'lookalikes');
   const names = matches.filter((match) => !match.isCue && match.sense !== 'lookalikes');
   const text = { plain, tokens, statements: statementsOf(tokens, cues), denials: denialsOf(tokens, cues, names) };

@@ -1,6 +1,6 @@
 import { isAdditiveCode } from './additiveNumbers';
 import { endsAbruptly, isCutShort } from './endings';
-import { wordOf } from './lexicon';
+
 import type { Match } from './phrases';
 import type { Statement } from './statements';
 import { SEPARATOR, type Token } from './tokens';
@@ -19,6 +19,10 @@ export interface Evidence {
 /** No table could hold every chemical or Latin name, but their endings give them away. */
 const TECHNICAL_NAME = /^[a-z]{3,}(?:ate|ide|yl|ine|ene|one|ose|ase|ium|ic|eth|ol|ensis|folia|ifera|ique|ed|ing)s?$/;
 
+const FIRST_NON_LATIN = '\u0370';
+/** A word in another script, unlike the "β" of "β-carotene". It could be anything, so nothing outweighs it. */
+const OTHER_SCRIPT = /^[\u0370-\u2fff]{3,}$|^[\u3000-\uffff]/;
+
 const UNDERSTOOD_SHARE = 0.6;
 /** One foreign word outweighs this many words that might be ours or might be shared. */
 const FOREIGN_WEIGHT = 20;
@@ -34,13 +38,14 @@ interface Tally {
 
 function tally(tokens: readonly Token[]): Tally {
   const counts = { words: 0, known: 0, ingredients: 0, foreign: 0 };
-  for (const { kind, key, spelling, repair } of tokens) {
+  for (const { kind, key, word, spelling, repair } of tokens) {
     if (kind !== 'word') continue;
-    const word = wordOf(key);
+
     // Words of one or two letters belong to every language, and to a photo's noise.
-    if (key.length < 3 && key < '\u0250' && !word?.isIngredient) continue;
+    if (key.length < 3 && key < FIRST_NON_LATIN && !word?.isIngredient) continue;
     counts.words += 1;
-    if (word?.language === 'other') counts.foreign += 1;
+    if (key >= FIRST_NON_LATIN && OTHER_SCRIPT.test(key)) counts.foreign = Infinity;
+    else if (word?.language === 'other') counts.foreign += 1;
     else if (repair) counts.known += repair === 'guess' ? 0.5 : 1;
     else if (word || isAdditiveCode(key) || TECHNICAL_NAME.test(spelling)) {
       counts.known += 1;
@@ -74,15 +79,18 @@ function holdsWholeList(section: Token[], { tokens, cues }: Evidence): boolean {
   return isLongEnough && counts.foreign === 0 && counts.known >= counts.words * (opensList ? 0.75 : 0.9);
 }
 
-/** A pointer to the pack, a nutrition table or a claim may name foods, but lists none. */
+/** A pointer to the pack, a nutrition table, a product's name or a claim may name foods, but lists none. */
 function isNotAList({ tokens, cues, names, statements }: Evidence, { ingredients }: Tally): boolean {
   const count = (subject: string) => cues.filter((cue) => cue.subject === subject).length;
   if (count('elsewhere') > 0 && ingredients < WHOLE_LIST) return true;
   if (count('nutrition') >= 2 && count('heading') === 0 && ingredients < 3 * count('nutrition')) return true;
 
+  if (ingredients >= 3 && count('nutrient') >= ingredients) return true;
+  const isOneItem = !tokens.some(({ key }) => key === SEPARATOR || key === '-');
+  if (isOneItem && count('recipe') > 0) return true;
+
   // "Contains milk" is not a list, but "Contains: water, sugar, salt" is.
-  const isListed = ({ key }: Token, index: number) => {
-    const word = wordOf(key);
+  const isListed = ({ key, word }: Token, index: number) => {
     if (statements[index] === 'list') return word?.isIngredient ?? isAdditiveCode(key);
     return statements[index] === 'contains' && word?.isIngredient && !word.warns && ingredients >= 3;
   };

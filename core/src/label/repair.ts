@@ -1,34 +1,63 @@
 import { splitCompound, type Part } from './compounds';
 import { wordOf } from './lexicon';
 import { correctMisread } from './misreads';
-import { keyOf, wordToken, type Token } from './tokens';
+import { keyOf } from './keys';
+import { wordToken, type Token } from './tokens';
 
 const SHORTEST_JOINED = 4;
+const SPACED_LETTERS = 3;
 const LONG_WORD = 10;
 
-/** The one word that `first` and `second` were before a line break or a stray space parted them. */
-function rejoin(first: Token, second: Token, dashed: boolean): Token | undefined {
-  const hyphenated = second.gap.includes('-');
-  const bothKnown = wordOf(first.key) !== undefined && wordOf(second.key) !== undefined;
-  if (bothKnown && !hyphenated) return undefined;
+const joinedToken = (pieces: Token[], first: Token, last: Token) =>
+  wordToken(
+    pieces.map(({ spelling }) => spelling).join(''),
+    pieces.map(({ written }) => written).join(''),
+    first.start,
+    last.end,
+    first.gap,
+  );
+
+/** Whether two pieces were one word before a line break, a space or a speck parted them. */
+function wereOneWord(first: Token, mark: Token | undefined, second: Token): boolean {
+  const bothKnown = first.word !== undefined && second.word !== undefined;
+  const hyphenated = second.gap !== ' ' && second.gap.includes('-');
+  if (bothKnown && !hyphenated) return false;
+  const dashed = mark?.key === '-';
+  if (mark && !dashed && mark.gap + second.gap !== '') return false;
 
   const spelling = first.spelling + second.spelling;
-  // "sesamo e" would have the key of "sesamo", and lose its "and".
-  if (spelling.length < SHORTEST_JOINED || keyOf(spelling) === first.key) return undefined;
+  const key = keyOf(spelling);
+  // "sesamo e" has the key of "sesamo", and would lose its "and".
+  if (spelling.length < SHORTEST_JOINED || key === first.key) return false;
   const brokenAtLineEnd = !bothKnown && (dashed || (hyphenated && second.gap.length > 1));
-  if (!wordOf(keyOf(spelling)) && !(brokenAtLineEnd && splitCompound(spelling).isWhole)) return undefined;
-  return wordToken(spelling, first.written + second.written, first.start, second.end, first.gap);
+  return wordOf(key) !== undefined || (brokenAtLineEnd && splitCompound(spelling).isWhole);
+}
+
+/** The end of the run of single letters at `start`, as in spaced-out print: "M I L K". */
+function endOfLetters(tokens: Token[], start: number): number {
+  let end = start;
+  while (tokens[end]?.kind === 'word' && tokens[end]?.spelling.length === 1) end += 1;
+  return end;
 }
 
 function rejoinBrokenWords(tokens: Token[]): Token[] {
   const joined: Token[] = [];
-  for (const token of tokens) {
-    const dashed = joined[joined.length - 1]?.key === '-';
-    const at = joined.length - (dashed ? 2 : 1);
-    const previous = joined[at];
-    const whole = token.kind === 'word' && previous?.kind === 'word' && rejoin(previous, token, dashed);
-    if (whole) joined.length = at;
-    joined.push(whole || token);
+  for (let index = 0; index < tokens.length; index += 1) {
+    let token = tokens[index] as Token;
+    const end = token.spelling.length === 1 ? endOfLetters(tokens, index) : index;
+    if (end - index >= SPACED_LETTERS) {
+      token = joinedToken(tokens.slice(index, end), token, tokens[end - 1] ?? token);
+      index = end - 1;
+    }
+
+    const previous = joined[joined.length - 1];
+    const mark = previous?.kind === 'mark' ? previous : undefined;
+    const first = mark ? joined[joined.length - 2] : previous;
+    if (token.kind === 'word' && first?.kind === 'word' && wereOneWord(first, mark, token)) {
+      joined.length -= mark ? 2 : 1;
+      token = joinedToken([first, token], first, token);
+    }
+    joined.push(token);
   }
   return joined;
 }
@@ -47,12 +76,14 @@ function isMostlyKnown({ spelling }: Token, parts: Part[]): boolean {
 
 function respell(token: Token): Token[] {
   const { parts, isWhole } = splitCompound(token.spelling);
-  if (isWhole) return partTokens(token, parts);
+  // Short harmless words can spell anything: "seasame" is not "sea same".
+  const isPlausible = parts.some(({ word }) => word.warns) || parts.every(({ word }) => word.spelling.length > 4);
+  const guess = isWhole && isPlausible ? undefined : correctMisread(token.spelling);
+  if (isWhole && !guess?.warns) return partTokens(token, parts);
 
-  const guess = correctMisread(token.spelling);
   const hasStem = parts.some(({ word }) => word.isStem);
   if (guess && (guess.warns || !hasStem)) {
-    return [{ ...token, key: keyOf(guess.spelling), spelling: guess.spelling, repair: 'guess' }];
+    return [{ ...token, key: keyOf(guess.spelling), word: guess, spelling: guess.spelling, repair: 'guess' }];
   }
 
   const unknown: Token = isMostlyKnown(token, parts) ? { ...token, repair: 'compound' } : token;
@@ -66,7 +97,7 @@ function respell(token: Token): Token[] {
 export function repairWords(tokens: Token[]): Token[] {
   const repaired: Token[] = [];
   for (const token of rejoinBrokenWords(tokens)) {
-    if (token.kind !== 'word' || wordOf(token.key) || /^e\d{3}/.test(token.key)) repaired.push(token);
+    if (token.kind !== 'word' || token.word || /^e\d{3}/.test(token.key)) repaired.push(token);
     else for (const piece of respell(token)) repaired.push(piece);
   }
   return repaired;

@@ -1,9 +1,13 @@
 import { foldText } from '../text';
+import { keyOf } from './keys';
+import { wordOf, type Word } from './lexicon';
 
 export interface Token {
   kind: 'word' | 'number' | 'mark';
   /** What the vocabulary is looked up by: a word folded and in the singular, or one of `; . : ( ) - & %`. */
   key: string;
+  /** The vocabulary's word under that key, if it has one. */
+  word?: Word;
   /** Folded, but as spelt. */
   spelling: string;
   /** As printed. */
@@ -30,17 +34,9 @@ const MARK_KEYS: Record<string, string> = {
 };
 export const SEPARATOR = ';';
 
-/** Drops a plural ending. The result need not be a word: it only has to be the same for both forms. */
-export function keyOf(spelling: string): string {
-  if (spelling.length < 4) return spelling;
-  const word = spelling.endsWith('s') && !spelling.endsWith('ss') ? spelling.slice(0, -1) : spelling;
-  if (word.length < 5 || !word.endsWith('e')) return word;
-  if (word.endsWith('ie')) return `${word.slice(0, -2)}y`;
-  return /(?:o|ch|sh|x)e$/.test(word) ? word.slice(0, -1) : word;
-}
-
 export function wordToken(spelling: string, written: string, start: number, end: number, gap: string): Token {
-  return { kind: 'word', key: keyOf(spelling), spelling, written, start, end, gap };
+  const key = keyOf(spelling);
+  return { kind: 'word', key, word: wordOf(key), spelling, written, start, end, gap };
 }
 
 const signToken = (kind: Token['kind'], key: string, written: string, start: number, gap: string): Token => ({

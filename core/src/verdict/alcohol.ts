@@ -1,4 +1,4 @@
-import { itemAround, wordOf, type Mention, type Reading } from '../label';
+import { itemAround, type Mention, type Reading } from '../label';
 import type { Product } from '../model';
 import { findingOf } from './findings';
 import type { Finding, Span } from './types';
@@ -41,10 +41,7 @@ function isMainIngredient(drink: Mention, reading: Reading): boolean {
   if (item[0] !== reading.tokens[0] || named?.repair) return false;
   const bracket = item.findIndex(({ key }) => key === '(');
   const words = bracket < 0 ? item : item.slice(0, bracket);
-  return (
-    words.some((token) => token === named) &&
-    words.every((token) => token === named || !wordOf(token.key)?.isIngredient)
-  );
+  return words.some((token) => token === named) && words.every((token) => token === named || !token.word?.isIngredient);
 }
 
 /** A printed strength, a list that opens with a wine or a spirit, or a brewer's list. Rum in a cake is none of them. */

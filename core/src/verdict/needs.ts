@@ -9,7 +9,7 @@ import {
   type Profile,
 } from '../model';
 import { TYPED_CONDITIONS } from '../vocabulary';
-import { keysOf, ownTermsOf, phrasesOf, splitEntry, type OwnTerm } from './ownTerms';
+import { isKnown, keysOf, ownTermsOf, phrasesOf, splitEntry, type OwnTerm } from './ownTerms';
 
 /** The kinds of member that the rules speak of. */
 export type Group = Condition | 'pregnant' | 'breastfeeding' | 'infant' | 'child' | 'minor';
@@ -45,7 +45,7 @@ function addAllergy(needs: HealthNeeds, entry: string): void {
   }
   for (const term of ownTermsOf(entry)) {
     // A label may say only "nuts" or "crustaceans", so an allergy to one of a group is checked as the whole group.
-    const allergens = [...term.subjects, ...term.related].filter(isAllergen);
+    const allergens = [...term.subjects, ...term.groups].filter(isAllergen);
     for (const allergen of allergens) needs.allergens.add(allergen);
     const isCovered = term.subjects.some(isAllergen) || (allergens.length > 0 && term.keys.length <= 1);
     if (!isCovered) needs.ownAllergies.push(term);
@@ -62,8 +62,7 @@ function addTypedCondition(needs: HealthNeeds, typed: string): void {
     else {
       addAllergy(needs, typed);
       // "Pollen allergy" is searched for, but nothing says that a label would name it.
-      const isKnown = ownTermsOf(typed).some((term) => term.subjects.length + term.related.length > 0);
-      if (!isKnown) needs.conditionsWithoutRule.push(typed.trim());
+      if (!ownTermsOf(typed).some(isKnown)) needs.conditionsWithoutRule.push(typed.trim());
     }
   }
 }

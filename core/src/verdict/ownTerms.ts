@@ -9,8 +9,10 @@ export interface OwnTerm {
   keys: string[];
   /** The subjects that it is a name of: "dairy", "celery", "E102". */
   subjects: string[];
-  /** The wider subjects that it belongs to or mentions: "cashew", "goat's milk". */
-  related: string[];
+  /** The groups that it is one of: "cashew", "goat's milk". */
+  groups: string[];
+  /** The other subjects that it mentions: "mustard seed". */
+  mentioned: string[];
   /** The language that it seems to be in. */
   language: TermLanguage;
 }
@@ -56,16 +58,22 @@ function understand(typed: string): OwnTerm {
     ...whole.filter((subject) => !isGroup(subject)),
   ];
   const code = subjects.find(isAdditiveCode);
-  const related = named.map(({ subject }) => subject).filter((subject) => !subjects.includes(subject));
+  const related = code
+    ? []
+    : [...new Set(named.map(({ subject }) => subject))].filter((subject) => !subjects.includes(subject));
 
   return {
     text: typed.trim(),
     keys: subjects.length > 0 ? [] : keys,
     subjects: code ? [code] : [...new Set(subjects)],
-    related: code ? [] : [...new Set(related)],
+    groups: related.filter(isGroup),
+    mentioned: related.filter((subject) => !isGroup(subject)),
     language: [...languages][0] ?? wordOf(phrase)?.language ?? (foldText(text) === text.toLowerCase() ? 'en' : 'vi'),
   };
 }
+
+export const isKnown = (term: OwnTerm): boolean =>
+  term.subjects.length + term.groups.length + term.mentioned.length > 0;
 
 /** One entry may be a list: "peanuts, kiwi". */
 export const splitEntry = (entry: string): string[] =>

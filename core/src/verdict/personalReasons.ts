@@ -1,7 +1,7 @@
 import { findWords } from '../label';
 import { findingOf, strongerOf } from './findings';
 import type { HealthNeeds } from './needs';
-import type { OwnTerm } from './ownTerms';
+import { isKnown, type OwnTerm } from './ownTerms';
 import { reasonOf } from './reason';
 import type { RuleId } from './ruleList';
 import type { SourceId } from './sources';
@@ -30,31 +30,20 @@ function allergenReason({ subjects, category }: Findings, allergen: string): Rea
 const strongest = (findings: (Finding | undefined)[]) =>
   findings.reduce((held, offered) => (offered ? strongerOf(held, offered) : held), undefined);
 
-function findTerm({ subjects, readings }: Findings, term: OwnTerm): Finding | undefined {
-  const found = term.subjects.map((subject) => subjects.get(subject));
-  if (term.keys.length > 0) {
-    for (const { origin, reading } of readings) {
-      for (const mention of findWords(reading, term.text, term.keys)) found.push(findingOf(mention, origin));
-    }
-  }
-  return strongest(found);
+const findAny = ({ subjects }: Findings, wanted: string[]) => strongest(wanted.map((subject) => subjects.get(subject)));
+
+function findAsWritten({ readings }: Findings, { text, keys }: OwnTerm): Finding | undefined {
+  if (keys.length === 0) return undefined;
+  return strongest(
+    readings.flatMap(({ origin, reading }) =>
+      findWords(reading, text, keys).map((mention) => findingOf(mention, origin)),
+    ),
+  );
 }
 
-function termReason(findings: Findings, term: OwnTerm, rule: 'own_allergy' | 'avoid_term'): Reason | undefined {
-  const finding = findTerm(findings, term);
-  if (finding?.presence === 'contains') return reasonOf(rule, term.text, 'profile', finding);
-  if (finding?.presence === 'traces') return reasonOf(`${rule}_traces`, term.text, 'profile', finding);
-
-  // "Cashew" may be among a label's "fruits à coque", and "celery juice" is made of its "celery".
-  const widens = term.subjects.length === 0 && (rule === 'own_allergy' || term.keys.length === 1);
-  const near =
-    finding ?? (widens ? strongest(term.related.map((subject) => findings.subjects.get(subject))) : undefined);
-  return near && reasonOf('term_possible', term.text, 'profile', near);
-}
-
-/** An allergy that the vocabulary lacks can only be searched for by its spelling, so only in its own language. */
+/** A term that the vocabulary lacks can only be searched for by its spelling, so only in its own language. */
 function isLostInTranslation({ ingredientsRead, readings }: Findings, term: OwnTerm): boolean {
-  if (!ingredientsRead || term.subjects.length + term.related.length > 0) return false;
+  if (!ingredientsRead || isKnown(term)) return false;
   return !readings.some(({ origin, reading: { readability, languages } }) => {
     const isList = (origin === 'record' || origin === 'label') && readability === 'read';
     const inLanguage = languages.has(term.language) || (term.language === 'en' && languages.has('inci'));
@@ -62,20 +51,29 @@ function isLostInTranslation({ ingredientsRead, readings }: Findings, term: OwnT
   });
 }
 
-function ownAllergyReason(findings: Findings, term: OwnTerm): Reason | undefined {
-  const reason = termReason(findings, term, 'own_allergy');
-  return (
-    reason ??
-    (isLostInTranslation(findings, term) ? reasonOf('own_allergy_unchecked', term.text, 'app_checked') : undefined)
-  );
+function termReason(findings: Findings, term: OwnTerm, rule: 'own_allergy' | 'avoid_term'): Reason | undefined {
+  // An allergy to "mustard seed" is one to mustard, but whoever avoids "corn syrup" may well eat corn.
+  const isAllergy = rule === 'own_allergy';
+  const subjects = isAllergy ? term.subjects.concat(term.mentioned) : term.subjects;
+  const finding = strongest([findAny(findings, subjects), findAsWritten(findings, term)]);
+  if (finding?.presence === 'contains') return reasonOf(rule, term.text, 'profile', finding);
+  if (finding?.presence === 'traces') return reasonOf(`${rule}_traces`, term.text, 'profile', finding);
+
+  // "Cashew" may be among a label's "fruits à coque".
+  const near = finding ?? (term.subjects.length === 0 ? findAny(findings, term.groups) : undefined);
+  if (near) return reasonOf('term_possible', term.text, 'profile', near);
+  return isLostInTranslation(findings, term) ? reasonOf('term_unchecked', term.text, 'app_checked') : undefined;
 }
 
 /** The reasons that come from what a member is allergic to or avoids. */
 export function personalReasons(findings: Findings, needs: HealthNeeds): Reason[] {
-  const allergens = [...needs.allergens].flatMap((allergen) => allergenReason(findings, allergen) ?? []);
-  const ownAllergies = needs.ownAllergies
-    .filter((term) => !allergens.some(({ subject, level }) => level === 'conflict' && term.related.includes(subject)))
-    .flatMap((term) => ownAllergyReason(findings, term) ?? []);
-  const avoided = needs.avoidTerms.flatMap((term) => termReason(findings, term, 'avoid_term') ?? []);
-  return [...allergens, ...ownAllergies, ...avoided];
+  const reasons: Reason[] = [];
+  const add = (reason?: Reason) => reason && reasons.push(reason);
+  const isSaid = (term: OwnTerm) =>
+    reasons.some(({ subject, level }) => level === 'conflict' && term.groups.includes(subject));
+
+  for (const allergen of needs.allergens) add(allergenReason(findings, allergen));
+  for (const term of needs.ownAllergies) if (!isSaid(term)) add(termReason(findings, term, 'own_allergy'));
+  for (const term of needs.avoidTerms) add(termReason(findings, term, 'avoid_term'));
+  return reasons;
 }

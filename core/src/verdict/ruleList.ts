@@ -15,7 +15,7 @@ export const RULES = {
   honey_infant: 'conflict',
   kidney_star_fruit: 'conflict',
   ingredients_unchecked: 'caution',
-  own_allergy_unchecked: 'caution',
+  term_unchecked: 'caution',
   allergen_exempt: 'caution',
   allergen_unspecified: 'caution',
   gluten_free_oats: 'caution',
@@ -34,7 +34,7 @@ export type RuleId = keyof typeof RULES;
 const OWN_TERM_RULES: readonly RuleId[] = [
   'own_allergy',
   'own_allergy_traces',
-  'own_allergy_unchecked',
+  'term_unchecked',
   'avoid_term',
   'avoid_term_traces',
   'term_possible',

@@ -40,7 +40,7 @@ const NAMES: Record<string, Terms> = {
     it: `rosso cocciniglia`,
   },
   e127: { en: `erythrosine, red 3, red no 3, red no . 3`, de: `erythrosin`, es: `eritrosina, rojo 3` },
-  e129: { en: `allura, red 40, red no 40, red no . 40`, de: `allurarot`, es: `rojo 40, rojo no . 40` },
+  e129: { en: `allura, red 40, red dye 40, red no 40, red no . 40`, de: `allurarot`, es: `rojo 40, rojo no . 40` },
   e133: { en: `brilliant blue, blue 1`, fr: `bleu brillant`, de: `brillantblau`, es: `azul brillante/1` },
   e150c: {
     en: `ammonia caramel, caramel iii, caramel class iii`,

@@ -93,7 +93,26 @@ export const CUES = {
       vi: `xem trên/bao/nhãn`,
     },
   },
-  /** A row of the nutrition table. */
+  /** Something made to a recipe. With no list after it, the text is only the product's name. */
+  recipe: {
+    names: {
+      en: `chocolate, bar, crisps, cake, cookie, biscuit, candy, snack, pizza, soup, sauce, dessert, pie, sandwich, drink, spread, sausage`,
+      fr: `chocolat, gâteau, bonbon, soupe, boisson`,
+      de: `schokolade, kuchen, keks, suppe, wurst`,
+      es: `galleta, pastel, sopa, salsa`,
+      it: `cioccolato, biscotti, torta`,
+      vi: `bánh, kẹo`,
+    },
+  },
+  /** Both an ingredient and a row of the nutrition table. */
+  nutrient: {
+    names: {
+      en: `protein, fat, sugar, salt, fibre, fiber, sodium`,
+      fr: `protéine, sucre, sel`,
+      de: `fett, zucker, salz`,
+    },
+  },
+  /** Only ever a row of the nutrition table. */
   nutrition: {
     names: {
       en: `energy, kcal, kj, calories, carbohydrate, saturates, saturated, nutrition, serving, cholesterol`,

@@ -3,7 +3,15 @@ import type { Subject } from './types';
 /** What the rules for pregnancy, age and kidney disease look for in a food. */
 export const FOOD_SUBSTANCES = {
   honey: {
-    names: { en: `honey~, honeycomb`, fr: `miel`, de: `honig*`, it: `miele`, vi: `mật ong`, inci: `mel?` },
+    names: {
+      en: `honey~, honeycomb`,
+      fr: `miel`,
+      de: `honig*`,
+      it: `miele`,
+      vi: `mật ong`,
+      inci: `mel?`,
+      other: `honing, miód`,
+    },
     lookalikes: { en: `honeydew, honeysuckle, honeybush`, de: `honigmelone`, es: `miel de caña/agave/maíz/maple` },
   },
   star_fruit: {
@@ -47,6 +55,7 @@ export const FOOD_SUBSTANCES = {
     },
   },
   high_mercury_fish: {
+    groupNames: { en: `mercury` },
     names: {
       en: `shark, swordfish, marlin, king mackerel, orange roughy, tilefish, bigeye, big eye tuna, thunnus obesus`,
       fr: `requin, espadon, thon obèse`,
@@ -74,6 +83,7 @@ export const FOOD_SUBSTANCES = {
     },
   },
   alcohol: {
+    groupNames: { en: `alcohol, ethanol`, vi: `rượu, cồn, rượu bia` },
     names: {
       en: `alcohol, alcoholic, ethanol, wine, beer, lager?, ale?, stout, vodka, whisky, whiskey, rum, gin, brandy, tequila, liqueur, champagne, prosecco, vermouth, sake?, soju`,
       fr: `alcool, vin, bière, cidre, rhum, cognac, eau de vie`,

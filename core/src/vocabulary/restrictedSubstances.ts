@@ -59,6 +59,7 @@ export const RESTRICTED_SUBSTANCES = {
       inci: `amylcinnamyl, benzyl alcohol/salicylate, cinnamal, cinnamaldehyde, cinnamyl alcohol, citral, coumarin, eugenol, isoeugenol, geraniol, hydroxycitronellal, oakmoss, treemoss, oak/tree moss, evernia, peru balsam, balsam of peru, myroxylon pereirae`,
     },
     lookalikes: { inci: `hexyl cinnamal/cinnamaldehyde` },
+    groupNames: { en: `fragrance allergen` },
   },
   lilial: inci(`lilial, butylphenyl methylpropional, bmhca`),
   hicc: inci(`hicc, lyral, hydroxyisohexyl`),
@@ -77,7 +78,12 @@ export const RESTRICTED_SUBSTANCES = {
     `isopropylparaben, isobutylparaben, phenylparaben, benzylparaben, pentylparaben, isopropyl/isobutyl/phenyl/benzyl/pentyl paraben`,
   ),
   butylparaben: inci(`butylparaben, butyl paraben/parahydroxybenzoate`),
-  parabens: inci(`paraben, parabène`),
+  parabens: {
+    names: {
+      inci: `paraben*, methylparaben, ethylparaben, propylparaben, butylparaben, isopropylparaben, isobutylparaben, parahydroxybenzoate`,
+    },
+    groupNames: { en: `paraben` },
+  },
   formaldehyde: {
     names: {
       en: `formaldehyde, formalin, paraformaldehyde, methylene glycol`,

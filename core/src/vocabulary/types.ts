@@ -10,9 +10,9 @@ export type TermLanguage = ReadLanguage | 'other';
  *
  * - `lait/beurre de coco`: a slash gives the choices for one word.
  * - `milch*`: counts inside any longer word too. Words of seven letters or more always do.
- * - `lait~`: short, but common enough to be guessed from a misread. So is a word with a star.
+ * - `lait~`: so common that any word one letter away is taken for a misread of it, unless that word is known.
  * - `pain?`: means something else in another language, so it counts only on a label in this one.
- * - `mè!`: another word without its accents, so it counts only with them.
+ * - `mè!`: another word without its accents or its plural, so it counts only as written.
  * - `lecithin ( sunflower`: brackets and colons are words, and `;` stands for a comma.
  */
 export type Terms = Partial<Record<TermLanguage, string>>;

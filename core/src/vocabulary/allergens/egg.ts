@@ -2,10 +2,10 @@ import type { Subject } from '../types';
 
 export const egg: Subject = {
   names: {
-    en: `egg~, eggwhite, eggyolk, eggnog, yolk, albumen, albumin, ovalbumin, ovomucoid, lysozyme, e1105, meringue`,
-    fr: `oeuf*, ovoproduit, albumine`,
+    en: `egg~, eggwhite, eggyolk, eggnog, yolk, albumen, albumin, ovalbumin, ovomucoid, lysozyme, e1105, meringue, egs`,
+    fr: `oeuf*, ovoproduit, albumine, euf`,
     de: `ei?, eier*, eiern, eigelb*, eiklar*, eidotter, eipulver, vollei*, hühnerei, huehnerei, trockenei, flüssigei, frischei, eiweiß,  lysozym, wachtelei, baiser?, bio/freiland ei`,
-    es: `huevo*, yema, ovoalbúmina, albúmina, lisozima, merengue`,
+    es: `huevo*~, yema, ovoalbúmina, albúmina, lisozima, merengue`,
     it: `uovo*, uova*, tuorlo, tuorli, albume, lisozima, ovoprodotti, meringa, meringhe`,
     vi: `trứng, lòng đỏ, hột gà/vịt, trứng gà/vịt/cút/muối`,
     inci: `ovum, luteum ovi`,

@@ -9,7 +9,7 @@ export const fish: Subject = {
     it: `pesce, pesci, acciuga, acciughe, alici, tonno, tonnetto, salmone, merluzzo, baccalà, stoccafisso, nasello, trota, aringa, aringhe, sarde, sgombro, sgombri, branzino, spigola, orata, sogliola, platessa, bottarga, caviale, persico, pangasio, cernia, dentice, squalo, rana pescatrice`,
     vi: `cá, nước mắm, mắm nêm/cá, cá cơm/ngừ/hồi/thu/nục/basa/tra/trích/mòi, lươn!`,
     inci: `piscum, pisces, gadi, salmo`,
-    other: `peixe, atum, bacalhau, sardinha, salmão, tonijn, zalm, ansjovis, ryby, ryba, łosoś, tuńczyk, śledź, ikan`,
+    other: `peixe, atum, bacalhau, sardinha, salmão, tonijn, zalm, ansjovis, ryby, ryba, łosoś, tuńczyk, śledź, ikan, haring`,
   },
   unspecified: { en: `worcestershire, worcester sauce, dashi`, vi: `mắm!`, fr: `fumet` },
   lookalikes: {

@@ -3,9 +3,9 @@ import type { Subject } from '../types';
 /** Wheat, barley and rye. Oats have a rule of their own, so they are a subject of their own. */
 export const gluten: Subject = {
   names: {
-    en: `gluten*, wheat*, wholewheat, wholemeal, spelt~, kamut, khorasan, einkorn, emmer, farro, freekeh, durum, semolina, couscous, bulgur, bulghur, burghul, seitan, triticale, barley*, rye, graham flour, atta?, maida, sooji, suji, matzo, panko, breadcrumb, bread crumb, rusk, malt extract/vinegar/flour/syrup, enriched/bleached/unbleached/plain/white/bread flour, all purpose flour, self raising/rising flour, flour type`,
+    en: `gluten*, wheat*~, wholewheat, wholemeal, spelt~, kamut, khorasan, einkorn, emmer, farro, freekeh, durum, semolina, couscous, bulgur, bulghur, burghul, seitan, triticale, barley*, rye, graham flour, atta?, maida, sooji, suji, matzo, panko, breadcrumb, bread crumb, rusk, malt extract/vinegar/flour/syrup, enriched/bleached/unbleached/plain/white/bread flour, all purpose flour, self raising/rising flour, flour type`,
     fr: `blé, froment, épeautre, engrain, orge, seigle, boulgour, boulghour, chapelure, farine blanche, farine t45/t55/t65/t80`,
-    de: `weizen*, dinkel*, gerste*, roggen*, grünkern, graupen, paniermehl, semmelbrösel, weißmehl, grahammehl`,
+    de: `weizen*~, dinkel*, gerste*, roggen*, grünkern, graupen, paniermehl, semmelbrösel, weißmehl, grahammehl`,
     es: `trigo~, espelta, cebada, centeno, cuscús, pan rallado, escanda`,
     it: `glutine, frumento, grano?, grano duro/tenero, di grano, semola, orzo, segale, pangrattato, farina tipo/00/0/bianca`,
     vi: `lúa/bột/mầm/sợi mì, lúa/bột mỳ, lúa/đại mạch, mì căn`,
@@ -36,7 +36,7 @@ export const gluten: Subject = {
     vi: `nui`,
   },
   lookalikes: {
-    en: `buckwheat, buck wheat, corn/maize/rice gluten/semolina/malt/couscous, rice malt extract/syrup, malto dextrin, for allergens including cereals containing gluten, for allergens ; including cereals containing gluten, for allergens ( including cereals containing gluten, soy/soya sauce (, wholemeal oat/rice/lentil/corn`,
+    en: `buckwheat, buck wheat, corn/maize/rice gluten/semolina/malt/couscous, rice malt extract/syrup, malto dextrin, for allergens including cereals containing gluten, for allergens ; including cereals containing gluten, for allergens ( including cereals containing gluten, soy/soya sauce (, wholemeal oat/rice/lentil/corn, in/of malta`,
     fr: `blé noir, malt de riz, malto dextrine, gluten/semoule de maïs/riz`,
     de: `buchweizen, buch weizen, mais/reis gluten/malz, feinkörnig, feinkorn`,
     es: `trigo sarraceno, sémola de maíz/arroz, en grano, de grano, grano de/entero, gluten de maíz`,

@@ -14,11 +14,11 @@ cheese*, cheddar, mozzarella, parmesan, parmigiano, grana padano, pecorino, roma
   },
   foodNames: { en: `butter, cream~`, fr: `beurre, crème?`, es: `crema de leche, crema ácida/agria`, it: `burro` },
   exempt: { en: `lactitol` },
-  unspecified: { en: `custard, creamer`, fr: `béchamel`, it: `besciamella`, vi: `kem!` },
+  unspecified: { en: `custard, creamer, butterscotch`, fr: `béchamel`, it: `besciamella`, vi: `kem!` },
   lookalikes: {
     en: `coconut/coco/almond/soy/soya/oat/rice/cashew/hazelnut/nut/hemp/pea/plant/vegan/soybean milk/cream/yogurt/yoghurt/cheese,
 cocoa/cacao/coco/coca/shea/peanut/nut/almond/cashew/hazelnut/pistachio/pecan/walnut/macadamia/coconut/seed/kernel/sunflower/sesame/soy/mango/apple/fruit/illipe/kokum/sal/cupuacu/vegan butter,
-butter bean/lettuce/squash, butternut, butterfly, butterhead, buttercup, butterscotch, milk thistle, coconutmilk, soymilk, oatmilk, cream of tartar/coconut/wheat/rice, cream style, cream soda, bean/soy/soya/soybean curd, body/cleansing/sun milk, non dairy creamer, milkfish`,
+butter bean/lettuce/squash, butternut, butterfly, butterhead, buttercup, milk thistle, coconutmilk, soymilk, oatmilk, cream of tartar/coconut/wheat/rice, cream style, cream soda, bean/soy/soya/soybean curd, body/cleansing/sun milk, non dairy creamer, milkfish`,
     fr: `lait/crème de/d coco/soja/riz/amande/avoine/noisette/cajou, lait/crème de noix de coco, beurre de/d cacao/karité/cacahuète/arachide/amande/coco/cajou/noisette, beurre cacao, crème de cassis/marron/tartre/mûre/pruneaux/vinaigre/sésame/menthe, crème balsamique, haricot beurre, lait corporel/démaquillant/solaire/hydratant, laitue, laitance, crème de cacao`,
     de: `kokos/kokosnuss/soja/hafer/mandel/reis milch/sahne/joghurt/creme, kakao/shea/erdnuss/mandel butter, kakaobutter, milchsäure, milchsauer, milchsaeure, milch säure, leberkäse, fleischkäse, rahmen, butterpilz, butternuss, milchsäuerung, milch säuerung, kokos butter, butter bohne/pilz/nuss`,
     es: `leche de coco/soja/soya/almendra/arroz/avena, mantequilla de cacao/maní/cacahuete/cacahuate/almendra, nata de coco, dientes de leche`,

@@ -2,7 +2,7 @@ import type { Subject } from '../types';
 
 export const peanut: Subject = {
   names: {
-    en: `peanut*, pea nut, groundnut, ground nut oil, monkey nut, earthnut, goober, beer nut, arachis, mandelonas`,
+    en: `peanut*~, pea nut, groundnut, ground nut oil, monkey nut, earthnut, goober, beer nut, arachis, mandelonas`,
     fr: `arachide, cacahuète, cacahouète`,
     de: `erdnuss, erdnüsse, erdnuesse, aschantinuss`,
     es: `cacahuete, cacahuate, maní?, manises, maní tostado/salado/frito, de maní`,

@@ -2,9 +2,9 @@ import type { Subject } from '../types';
 
 export const sesame: Subject = {
   names: {
-    en: `sesame*, tahini, tahina, tahin, gingelly, benne seed, til seed/oil, gomasio, gomashio`,
+    en: `sesame*~, tahini, tahina, tahin, gingelly, benne seed, til seed/oil, gomasio, gomashio`,
     de: `sesam*`,
-    es: `sésamo, ajonjolí`,
+    es: `sésamo*~, ajonjolí`,
     vi: `mè!, vừng, dầu/hạt mè/vừng, mè đen/trắng/rang`,
     inci: `sesamum, sesamide`,
     other: `gergelim, sezam*, wijen, кунжут*`,

@@ -3,11 +3,11 @@ export const cosmetic = {
   ingredients: `
     abs acrylic allantoin alumina annuus aqua argania bamboo barbadensis bark behenyl bentonite benzyl betaine
     butane butylene butyrospermum calendula camellia candelilla capric caprylic caprylyl carbomer cardboard castor
-    cera ceteareth cetearyl ceteth cetyl chamomilla chinensis ci citronellol clay cocamide cocamidopropyl copolymer
-    cotton crosspolymer cyclopentasiloxane dimethicone dmdm edta ethanolamine ether ethylparaben eucalyptus eva
-    fabric felt flower foam gel glass glue glyceryl glycine glycol hamamelis hectorite hesperetin hyaluronate
-    hydantoin hydroxide hydroxyethylcellulose ink isobutane isopropyl kaolin keratin lanolin laureth lauryl
-    lavandula limonene linalool lotion matricaria mentha menthol metal methylparaben mica monofluorophosphate
+    cera ceteareth cetearyl ceteth cetyl chamomilla chinensis ci citronellol clary clay cocamide cocamidopropyl
+    copolymer cotton crosspolymer cyclopentasiloxane dimethicone dmdm edta ethanolamine ether ethylparaben
+    eucalyptus eva fabric felt flower foam gel glass glue glyceryl glycine glycol hamamelis hectorite hesperetin
+    hyaluronate hydantoin hydroxide hydroxyethylcellulose ink isobutane isopropyl kaolin keratin lanolin laureth
+    lauryl lavandula limonene linalool lotion matricaria mentha menthol metal methylparaben mica monofluorophosphate
     niacinamide nylon olea oleth oxide ozokerite paint panthenol paper paraffin paraffinum parkii pca peg petrolatum
     phenoxyethanol phloretin pigment plastic plush plywood polyester polyethylene polypropylene polyquaternium
     polysorbate ppg propane propylene prunus pva pvc pvp resin ricinus rosmarinus rubber silica silicone simmondsia

@@ -32,35 +32,36 @@ export const english = {
     a about acidifier acidity active add added additive adds advice after aged agent alaska all alpha also amount an
     and anhydrous animal anti anticaking antioxidant any are artificial as at atmosphere autolyzed average away baby
     bacterial bake baked baker barely based be beat because been before belgian bell best beta better bit bitter
-    bitters black blanched bleached blend blue boiled bold bone boneless bottle box brand brazilian breast brewed
-    brewer british brown buffer bulking but butler button by caking calf california can candied caramelised
-    caramelized carbonated care cause certified cheap cheat cheek chest chopped chunk clarified clean close coat
-    coated coating code cold colored coloring colouring come complex concentrated condensed conditioner confectioner
-    consume consumption contained containing content cooked cooking cool country cracked creamed creamy crisp crispy
-    crunchy crushed cultured cured cut daily dairies dark dash day defatted degermed dehydrated delta derivative
-    derived desiccated diced diet direct dish distilled distributed do does dont double dried drink dry due each eat
-    end enhancer enriched essential evaporated every except expeller extra extractive fair fairtrade farm fatty fcf
-    feel fermented ferrous filled fillet filtered find fine firming first fist flavored flavoured foaming following
-    food for fortified fractionated france freeze french fresh freshness fried from frozen full fully garden gelling
-    glazing glutinous gmo gold golden good grade granulated grass grated greek green grilled ground grown half
-    halves hard has hass have healthy heart heat heavy high himalayan hot hulled humectant hydrogenated hydrolysed
-    hydrolyzed ice identical if important improver in inactive including information inhibitor instant intake
-    interesterified into invert inverted iodised iodized is isolate it italian its keep kidney kosher lace lack lake
-    large late later lean leavening less light like line liquid list live living local loin low ltd made maintain
-    make malic man marin matted matter mature mechanically medium meet melt microbial mild mile mill milled min
-    minced mini minimum mink mix mixed modified moisture mold mono more mould muscle musk natural naturally net new
-    nonfat not nova nutrient nutritional of omega on once one only open opened or organic origin other our out over
-    pack packaged packed part pasteurised pasteurized pat peeled people per percent piece pink pitted place plant
-    please plus popped portion potable powdered power prepared preserve preserved pressed prevent processed
-    processing produced product promote proportion protect protective puffed pure purified purple quality raising
-    raw real reconstituted red reduced reference refined refrigerate refrigerated regulator rehydrated retain
-    retention rich ripe roast roasted rolled room salad salted salty same scale sea seasoned see selected semi
-    separated serve shake share sharp sheet shell shelled should shredded side silk silver single size skim skimmed
-    skin sliced sliver slivered small smell smoke smoked smooth snack soft sola sold solid solo soluble solution
-    some sour source sparkling spirit split spring sprouted starter steamed stick storage store style such sufferer
-    sugared suitable sun sunlight supplement sustainable sweet sweetened swiss table taste texture than that the
-    their them then these they thickening this those to toasted top topping total trans treatment tube tune turbo
-    two type typical uht unbromated under unrefined unsalted unsweetened up usa use used using value variety varying
-    vegan vegetarian virgin vital was we weight well what wheel when where which while whipped whipping white
-    whitening whole wholegrain wild will with within www yellow you your`,
+    bitters black blanched bleached blend blue boiled bold bone boneless bottle box brand brawn brazilian breast
+    brewed brewer british brown buffer bulking but butler button by caking calf california can candied caramelised
+    caramelized carbonated care casei cause certified cheap cheat cheek chest chopped chunk clarified clean close
+    coat coated coating code cold colored coloring colouring come complex concentrated condensed conditioner
+    confectioner consume consumption contained containing content cooked cooking cool country cracked creamed creamy
+    crisp crispy crunchy crushed cultured cured cut cutter daily dairies dark dash day defatted degermed dehydrated
+    delta derivative derived desiccated diced diet direct dish distilled distributed do does dont double drawn dream
+    dried drink dry due each eat end enhancer enriched essential evaporated every except expeller extra extractive
+    fair fairtrade farm fatty fcf feel fermented ferrous filled fillet filtered find fine firming first fist
+    flavored flavoured foaming following food for fortified fractionated france freeze french fresh freshness fried
+    from frozen full fully garden gelling glazing glutinous gmo gold golden good grade granulated grass grated greek
+    green grilled ground grown half halves hard has hass have healthy heart heat heavy high himalayan hot hulled
+    humectant hydrogenated hydrolysed hydrolyzed ice identical if important improver in inactive including
+    information inhibitor instant intake interesterified into invert inverted iodised iodized is isolate it italian
+    its keep kidney kosher lace lack lake large late later lean leavening less light like line liquid list live
+    living local loin low ltd made maintain make malic man marin matte matted matter mature mechanically medium meet
+    melt melted microbial mild mile mill milled min minced mini minimum mink mix mixed modified moisture mold money
+    mono more mould muscle musk natural naturally net new nonfat not nova nutrient nutritional of omega on once one
+    only open opened or organic origin other our out over pack packaged packed part pasteurised pasteurized pat
+    peeled people per percent piece pink pitted place plant please plus popped portion potable powdered power
+    prepared preserve preserved pressed prevent processed processing produced product promote proportion protect
+    protective puffed pure purified purple quality raising raw real reconstituted red reduced reference refined
+    refrigerate refrigerated regulator rehydrated retain retention rich ripe roast roasted rolled room salad salted
+    salty same scale sea seasoned see selected semi separated serve shake share sharp sheet shell shelled should
+    shredded side silk silver single size skim skimmed skin sliced sliver slivered small smell smoke smoked smooth
+    snack soft sola sold solid solo soluble solution some sour source sparkling spell spent spirit split spring
+    sprouted starter steamed stick storage store style such sufferer sugared suitable sun sunlight supplement
+    sustainable sweet sweetened swiss table taste texture than that the their them then these they thickening this
+    those to toasted top topping total trans treatment trio tube tune turbo two type typical uht unbromated under
+    unrefined unsalted unsweetened up usa use used using value variety varying vegan vegetarian virgin vital was we
+    weight well what wheel when where which while whipped whipping white whitening whole wholegrain wild will with
+    within www yellow you your`,
 };

@@ -8,8 +8,8 @@ export const french = {
     germe gibier gingembre girofle gomme gousse graine graisse groseille haricot herbe huile iode jus lapin laurier
     lavande levain légume lin manioc marjolaine marron menthe mélasse miette moût muscade mûre myrtille navet origan
     pain pamplemousse panais pavot pâte pectine persil pépite piment poire poireau pois poitrine poivre poivron
-    potiron poudre poule présure protéine pruneaux pulpe racine radis raisin romarin saccharose safran sauge sel
-    semoule sélénium sirop son substance sucre thé thym truffe vanille viande vinaigre vitamine volaille`,
+    potiron poudre poule présure protéine pruneaux pulpe racine radis raisin ratte romarin saccharose safran sauge
+    sel semoule sélénium sirop son substance sucre thé thym truffe vanille viande vinaigre vitamine volaille`,
   others: `
     acidifiant acidité additif affiné agricole agriculture ainsi air ajouté aliment alimentaire amer analytique
     anhydre animale animaux antiagglomérant antioxydant antioxygène aromate aromatique aromatisant au autre aux
@@ -20,9 +20,9 @@ export const french = {
     environ est et exhausteur exprimé écrémé édulcorant élaboré élevage élevé émulsifiant épaississant équitable
     éventuel éventuelle fabriqué fait farci fin fini fourrage frais fraîche frigo fumé garniture gaz gazéifiée
     gélifiant goût gras grasse grillé grillée groupe haché humidité inverti iodé issu issue jaune la laid laine le
-    les lever lieu liquide litre lot maigre malin matière mer mélange microbien mie minérale mode modifié morceau
-    morceaux moulu moulue moyen moyenne naturel naturelle noir noire nul nutritionnel origine ou ouverture par
-    partir pas pasteurisé pelé petit plante plein poids poivré pour pourcentage précuit préférence préparation
+    les lever lieu liquide litre lot maigre malin matière mer mélange microbien mie minérale mode modifié molle
+    morceau morceaux moulu moulue moyen moyenne naturel naturelle noir noire nul nutritionnel origine ou ouverture
+    par partir pas pasteurisé pelé petit plante plein poids poivré pour pourcentage précuit préférence préparation
     produit provenance pur qualité que qui raffiné râpé reconstitué réhydraté ronde rondelle rouge roux saison
     saturé sauté sauvage saveur sec selon servir sèche séché séchée sélectionné soie soit sont soufflé source sous
     stabilisant sucré supérieure sur surgelé tartiner température tendre teneur terre ton torréfié tout traitement

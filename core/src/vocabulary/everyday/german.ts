@@ -14,14 +14,15 @@ export const german = {
   others: `
     als anbau anderen angereichert anteil antioxidationsmittel auch auf aufbewahren aus backtriebmittel
     ballaststoffe behandlung bei bestandteile biologisch biologischem bis bitte bitter bodenhaltung das davon dem
-    den der deutschland die durch echt edel ein eine einem emulgator enthalten entölt entrahmt erzeugnis farbstoff
-    färbend fein festigungsmittel fettarm feuchthaltemittel flüssig frisch für ganz gefüllt gegart gehackt gehalt
-    gekocht gelb geliermittel gemahlen geräuchert geröstet gesättigt geschmack getreide getrocknet gezuckert gmbh
-    grün gut haltbar haltig hart hergestellt hydrolysiert im ist jodiert konservierungsstoff kontrolliert
-    konzentriert kühl lagern landwirtschaft lebensmittel licht mager mikrobiell mindestens mischung mit mittel
-    modifiziert nach nativ natur natürlich natürliche natürliches nur oder öffnen pasteurisiert pflanzlich pro
-    produkt quelle reife reifung rein roh rot sauer säuerungsmittel säureregulator schutzatmosphäre schützen schwarz
-    sich sind speise stabilisator stoff stufe stücke süß süßungsmittel trennmittel trocken und unter überzug
-    veränderlich verbrauchen verdickungsmittel verpackt verstärker verzehr voll vollkorn von vor weich weiß werden
-    wird zart zubereitung zum zusammensetzung zusatz`,
+    den der deutschland die drogen dunkel durch echt edel ein eine einem emulgator enthalten entölt entrahmt erste
+    erzeugnis farbstoff färbend fein festigungsmittel fettarm feuchthaltemittel flüssig frisch futter für ganz
+    gefüllt gegart gehackt gehalt gekocht gelb geliermittel gemahlen geräuchert geröstet gesättigt geschmack
+    getreide getrocknet gezuckert gmbh grün gut guten haltbar haltig handel hart hergestellt hydrolysiert im ist
+    jodiert konservierungsstoff kontrolliert konzentriert kühl lagern landwirtschaft lebensmittel leer licht mager
+    mich mikrobiell mindestens mischung mit mittel modifiziert mutter nach nativ natur natürlich natürliche
+    natürliches nur oder öffnen pasteurisiert pflanzlich pro produkt quelle reife reifung rein roh rot sauer
+    säuerungsmittel säureregulator schutzatmosphäre schützen schwarz sich sind speise stabilisator stoff stufe
+    stücke süß süßungsmittel trennmittel trocken und unter überzug veränderlich verbrauchen verdickungsmittel
+    verpackt verstärker verzehr voll vollkorn von vor weich weiß werden wird zart zubereitung zum zusammensetzung
+    zusatz`,
 };

@@ -11,10 +11,11 @@ export const italian = {
     acidi acidificante acidità addensante addensanti additivi agenti agricoltura alla altra animale antiossidante
     antiossidanti aperto asciutto atmosfera bianco biologica biologici biologico calore che codice coloranti
     concentrato confezionato conservanti conservare conservazione consumare consumarsi correttore cotto cottura cui
-    da dal dalla degli dei dell della delle di disidratato dolce dop emulsionanti essiccato extravergine fondente
-    fonti fresche fresco frigorifero gelificante giorni gli grassa gusto igp il integrale intero italia italiano
-    lattici lievitanti lotto luce luogo magro mani marino materia miscela modificato naturale naturali nel nella
-    nero nutrizionali origine parzialmente pastorizzato per pezzi più preferibilmente preparato preparazione prima
-    prodotti prodotto proporzione protettiva qualità riparo ripieno rosso sapidità saturi scremato secco sostanze
-    stabilizzante sua sul suo temperatura tenero tipo tostate un uno valori variabile vegetale vegetali vergine vivi`,
+    da dal dalla degli dei dell della delle di disidratato dolce dop emulsionanti essiccato extravergine fatte
+    fondente fonti fresche fresco frigorifero gelificante giorni gli grassa gusto igp il integrale intero italia
+    italiano latta lattici lievitanti lotto luce luogo magro mani marino materia miscela modificato naturale
+    naturali nel nella nero nutrizionali origine paese parzialmente pastorizzato per pezzi più preferibilmente
+    preparato preparazione prima prodotti prodotto proporzione protettiva qualità questo riparo ripieno rosso
+    sapidità saturi scremato secco sostanze stabilizzante sua sul suo temperatura tenero tipo tostate un uno valori
+    variabile vegetale vegetali vergine vivi`,
 };

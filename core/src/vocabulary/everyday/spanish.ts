@@ -19,10 +19,11 @@ export const spanish = {
     deshidratada deshidratado desnatada después dorado dulce ecológica ecológico edulcorante el elaborado emulgente
     emulsificante emulsionante en endulzante enriquecida entera entero envasado espesante esta estabilizador
     estabilizante este etílico fecha ferroso fortificada fólico fraccionado fresca fresco gasificante gelificante
-    graso hecho hidrogenado hidrolizada hornear humectante idéntico inflado integral invertido la las leudante los
-    lote lugar madre mantener mar marina mascabado más mezcla modificada modificado molida molido negra negro neto
-    nuevo nutricional orgánico origen oscuro otras otros para pasteurizada pasteurizado picante por porción
-    potenciador preferentemente preparado procedente procesa procesada procesado producto proporción que químico
-    reconstituida reducido refinado regulador rehidratada relleno rojo sabor saborizante saturadas seco según sobre
-    sólido su sus tamaño tostado tratamiento trocitos trozo una valor vegetal vegetales verde virgen yodada`,
+    graso hacer hecho hidrogenado hidrolizada hornear hueso humectante idéntico inflado integral invertido la las
+    leudante los lote lugar madre mantener mar marina mascabado más mezcla modificada modificado molida molido negra
+    negro neto nuevo nutricional orgánico origen oscuro otras otros para pasteurizada pasteurizado picante por
+    porción potenciador preferentemente preparado procedente procesa procesada procesado producto proporción que
+    químico reconstituida reducido refinado regulador rehidratada relleno rojo sabor saborizante saturadas seco
+    según sobre sólido su sus tamaño tostado tratamiento trocitos trozo una valor vegetal vegetales verde virgen
+    yodada`,
 };
