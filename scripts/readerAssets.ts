@@ -42,6 +42,8 @@ const CONTENTS: Record<ReaderFile, () => Promise<string>> = {
   tesseract: () => packed(resolve('tesseract.js-core/tesseract-core-simd-lstm.wasm')),
   eng: () => tesseractModel('eng'),
   vie: () => tesseractModel('vie'),
+  fra: () => tesseractModel('fra'),
+  deu: () => tesseractModel('deu'),
 };
 
 /** Puts the text reader's code and models where the web app and the phones' hidden page load them from. */

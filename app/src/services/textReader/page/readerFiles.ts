@@ -5,7 +5,7 @@
 export const READER_FOLDER = 'reader';
 
 /** Tesseract's names for its models. */
-export const LANGUAGES = ['eng', 'vie'] as const;
+export const LANGUAGES = ['eng', 'vie', 'fra', 'deu'] as const;
 export type Language = (typeof LANGUAGES)[number];
 
 /** Gzipped, in base64. */
