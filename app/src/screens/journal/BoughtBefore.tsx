@@ -1,0 +1,1 @@
+export const BoughtBefore = (_props: { productKey: string }) => null;

@@ -1,0 +1,5 @@
+export * from './DayField';
+export * from './purchaseForm';
+export * from './QuantityField';
+export * from './QuantityStepper';
+export * from './ShopField';

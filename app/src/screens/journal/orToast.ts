@@ -1,0 +1,6 @@
+import { wordError } from '../../i18n/failureWording';
+import { toast } from '../../stores/toast';
+
+/** For a step that has no form to show its failure in. */
+export const orToast = (step: Promise<unknown>): Promise<unknown> =>
+  step.catch((error: unknown) => toast(wordError(error)));

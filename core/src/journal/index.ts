@@ -1,0 +1,3 @@
+export * from './cupboard';
+export * from './days';
+export * from './shops';
