@@ -1,1 +1,2 @@
+export { AdPlaceholder } from './AdPlaceholder';
 export { usePremium } from './usePremium';

@@ -9,7 +9,7 @@ let waiting: ((bought: boolean) => void)[] = [];
 
 /** Opens the upgrade sheet, unless it is open. Resolves when it closes: true if the user then has Premium. */
 export function askToUpgrade(cause: UpgradeCause = 'feature'): Promise<boolean> {
-  useUpgradePrompt.setState((open) => ({ cause: open.cause ?? cause }));
+  useUpgradePrompt.setState((open) => (open.cause === 'feature' ? open : { cause }));
   return new Promise((resolve) => waiting.push(resolve));
 }
 

@@ -1,0 +1,85 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button, Column, IconTile, Inline, Notice, Sheet, Text, Waiting } from '../components';
+import { wordError } from '../i18n/failureWording';
+import { PlanCard } from './PlanCard';
+import type { UpgradeCause } from './upgradePrompt';
+import { useCheckout, useOffers } from './useBilling';
+
+const BENEFITS = [
+  ['journal', 'book-outline'],
+  ['trip', 'basket-outline'],
+  ['report', 'stats-chart-outline'],
+  ['unlimited', 'sparkles-outline'],
+] as const;
+
+export function UpgradeSheet({ cause, onClose }: { cause: UpgradeCause; onClose: () => void }) {
+  const { t } = useTranslation(['premium', 'common']);
+  const { data: store, error, isFetching, refetch } = useOffers();
+  const { buy, restore, busy, problem } = useCheckout();
+  const [chosenId, setChosenId] = useState<string>();
+  const offerId = chosenId ?? store?.offers[0]?.id;
+
+  function footer() {
+    if (store === null) return <Notice tone="caution" message={t('common:failure.store_unavailable')} />;
+    if (!store) {
+      if (isFetching) return <Waiting />;
+      return (
+        <Notice tone="conflict" message={wordError(error)}>
+          <Button kind="outline" label={t('common:retry')} onPress={refetch} />
+        </Notice>
+      );
+    }
+    return (
+      <>
+        {problem !== undefined && <Notice tone="conflict" message={problem} />}
+        <Button
+          kind="premium"
+          label={t('subscribe')}
+          busy={busy === 'buying'}
+          disabled={busy === 'restoring' || offerId === undefined}
+          onPress={() => offerId && buy(offerId)}
+        />
+        <Text variant="small" color="muted" centered>
+          {t(store.isSandbox ? 'sandbox' : 'renews')}
+        </Text>
+        <Button
+          kind="plain"
+          label={t('restore')}
+          busy={busy === 'restoring'}
+          disabled={busy === 'buying'}
+          onPress={restore}
+        />
+      </>
+    );
+  }
+
+  return (
+    <Sheet title={t('title')} onClose={onClose} footer={footer()}>
+      {cause === 'lapsed' && <Notice tone="premium" icon="pause-circle-outline" message={t('lapsed')} />}
+      {BENEFITS.map(([benefit, icon]) => (
+        <Inline key={benefit}>
+          <IconTile icon={icon} tone="premium" size={34} />
+          <Column grow>
+            <Text>{t(`benefit.${benefit}`)}</Text>
+          </Column>
+        </Inline>
+      ))}
+      {store && (
+        <Inline role="radiogroup" aria-label={t('plans')} style={styles.plans}>
+          {store.offers.map((offer) => (
+            <PlanCard
+              key={offer.id}
+              offer={offer}
+              selected={offer.id === offerId}
+              onPress={() => setChosenId(offer.id)}
+            />
+          ))}
+        </Inline>
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ plans: { alignItems: 'stretch' } });
