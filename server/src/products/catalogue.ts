@@ -1,25 +1,23 @@
 import { isPhotoKey, isStale, type Product } from '@scanner/core/model';
 import type { Db } from '../database/tables';
 import { catalogueKeys } from './barcodes';
-import { inChunks } from './chunks';
+import { bulkQuery } from './bulkQuery';
 import type { CatalogueRecord } from './mapping/mapRecord';
 import { findSample } from './samples';
 
+const selectRecords = bulkQuery(
+  (db, keys: string[]) => db.selectFrom('catalogue_products').selectAll().where('barcode', 'in', keys),
+  (key) => [key],
+);
+
 /** The records that are filed under exactly these keys. */
-export async function readRecords<Stored extends CatalogueRecord = CatalogueRecord>(
+export async function readRecords<Stored extends CatalogueRecord>(
   db: Db,
   keys: readonly string[],
 ): Promise<Map<string, Stored>> {
-  const records = new Map<string, Stored>();
-  for (const chunk of inChunks(keys)) {
-    const { rows } = await db.executeQuery(selectRecords(db, chunk));
-    for (const { barcode, record } of rows) records.set(barcode, JSON.parse(record) as Stored);
-  }
-  return records;
+  const rows = await selectRecords(db, keys);
+  return new Map(rows.map(({ barcode, record }) => [barcode, JSON.parse(record) as Stored]));
 }
-
-const selectRecords = (db: Db, keys: readonly string[]) =>
-  db.selectFrom('catalogue_products').selectAll().where('barcode', 'in', keys).compile();
 
 function recordFor(key: string, records: Map<string, CatalogueRecord>): CatalogueRecord | undefined {
   const sample = findSample(key);

@@ -3,6 +3,7 @@ import { resolve } from 'node:path';
 import { CATEGORIES, type Category } from '@scanner/core/model';
 import { Presets, SingleBar } from 'cli-progress';
 import { Command, InvalidArgumentError, Option } from 'commander';
+import { sql } from 'kysely';
 import { z } from 'zod';
 import { readConfig } from '../config';
 import { openContext } from '../context';
@@ -25,6 +26,13 @@ async function locate(name: string): Promise<{ path: string; size: number }> {
   const found = await stat(path).catch(() => undefined);
   if (!found?.isFile()) throw new SetupError(`There is no file at ${path}.`);
   return { path, size: found.size };
+}
+
+/** For this connection alone. A power cut can then undo the last batches, which running again restores. */
+async function tuneSqliteForImport(db: Db): Promise<void> {
+  for (const pragma of ['synchronous = NORMAL', 'secure_delete = OFF', 'wal_autocheckpoint = 20000']) {
+    await sql.raw(`pragma ${pragma}`).execute(db);
+  }
 }
 
 async function importWithProgress(db: Db, { path, size }: { path: string; size: number }, options: ImportOptions) {
@@ -53,6 +61,7 @@ async function run(names: string[], { category, exportedOn }: { category?: Categ
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => stop.abort());
   const context = await openContext(config);
   try {
+    if (!config.databaseUrl) await tuneSqliteForImport(context.db);
     for (const file of files) {
       if (files.length > 1) console.log(file.path);
       await importWithProgress(context.db, file, { category, exportedAt: exportedOn, signal: stop.signal });

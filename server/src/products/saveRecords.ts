@@ -4,9 +4,11 @@ import { countriesOf } from './alternatives/countries';
 import { kindsOf } from './alternatives/kinds';
 import { positionOf } from './alternatives/positions';
 import { readRecords } from './catalogue';
-import { inChunks } from './chunks';
+import { bulkQuery } from './bulkQuery';
 import type { CatalogueRecord } from './mapping/mapRecord';
 import type { ProductTables } from './tables';
+
+type ShelfRow = ProductTables['catalogue_shelves'];
 
 export interface ShelvedRecord extends CatalogueRecord {
   /** Its place on its shelves, kept so that they can be cleared when the record changes. */
@@ -26,12 +28,12 @@ export const shelve = (record: CatalogueRecord): ShelvedRecord => ({
   position: kindsOf(record.product).length > 0 ? positionOf(record) : undefined,
 });
 
-function shelfRowsOf({ product, position }: ShelvedRecord): ProductTables['catalogue_shelves'][] {
-  if (position === undefined) return [];
+function shelfRowsOf(record: ShelvedRecord | undefined): ShelfRow[] {
+  if (record?.position === undefined) return [];
+  const { product, position } = record;
   const { barcode } = product;
-  return kindsOf(product).flatMap((kind) =>
-    countriesOf(product).map((country) => ({ kind, country, position, barcode })),
-  );
+  const countries = countriesOf(product);
+  return kindsOf(product).flatMap((kind) => countries.map((country) => ({ kind, country, position, barcode })));
 }
 
 /** An export or a search can lag behind what the catalogue holds, so its record must show that it is no older. */
@@ -42,24 +44,48 @@ export function isNoOlder(offered: Product, held: Product): boolean {
   return offered.fetchedAt >= held.fetchedAt;
 }
 
-async function moveOnShelves(db: Db, before: ShelvedRecord[], after: ShelvedRecord[]): Promise<void> {
-  const rowsOf = (records: ShelvedRecord[]) =>
-    new Map(records.flatMap(shelfRowsOf).map((row) => [Object.values(row).join('\n'), row]));
-  const [oldRows, newRows] = [rowsOf(before), rowsOf(after)];
-  for (const [id, row] of oldRows) {
-    if (!newRows.delete(id))
+const putProducts = bulkQuery(
+  (db, rows: ProductTables['catalogue_products'][]) =>
+    db
+      .insertInto('catalogue_products')
+      .values(rows)
+      .onConflict((conflict) =>
+        conflict.column('barcode').doUpdateSet((row) => ({ record: row.ref('excluded.record') })),
+      ),
+  ({ barcode, record }) => [barcode, record],
+);
+
+const putOnShelves = bulkQuery(
+  (db, rows: ShelfRow[]) =>
+    db
+      .insertInto('catalogue_shelves')
+      .values(rows)
+      .onConflict((conflict) => conflict.doNothing()),
+  ({ kind, country, position, barcode }) => [kind, country, position, barcode],
+);
+
+const isSameRow = (a: ShelfRow, b: ShelfRow) =>
+  a.kind === b.kind && a.country === b.country && a.position === b.position;
+const without = (rows: ShelfRow[], others: ShelfRow[]) =>
+  rows.filter((row) => !others.some((other) => isSameRow(row, other)));
+
+async function write(db: Db, accepted: Map<string, ShelvedRecord>, held: Map<string, ShelvedRecord>): Promise<void> {
+  const newRows: ShelfRow[] = [];
+  for (const [barcode, record] of accepted) {
+    const before = shelfRowsOf(held.get(barcode));
+    const after = shelfRowsOf(record);
+    newRows.push(...without(after, before));
+    for (const row of without(before, after))
       await db
         .deleteFrom('catalogue_shelves')
         .where((is) => is.and(row))
         .execute();
   }
-  for (const rows of inChunks([...newRows.values()])) {
-    await db
-      .insertInto('catalogue_shelves')
-      .values(rows)
-      .onConflict((conflict) => conflict.doNothing())
-      .execute();
-  }
+  await putOnShelves(db, newRows);
+  await putProducts(
+    db,
+    [...accepted].map(([barcode, record]) => ({ barcode, record: JSON.stringify(record) })),
+  );
 }
 
 /** Saves records in one transaction. `replaces` says whether one takes the place of the version that is held. */
@@ -81,17 +107,7 @@ export function saveRecords(db: Db, records: readonly ShelvedRecord[], replaces 
       if (outcome !== 'older') accepted.set(barcode, record);
     }
 
-    for (const rows of inChunks([...accepted])) {
-      await transaction
-        .insertInto('catalogue_products')
-        .values(rows.map(([barcode, record]) => ({ barcode, record: JSON.stringify(record) })))
-        .onConflict((conflict) =>
-          conflict.column('barcode').doUpdateSet((row) => ({ record: row.ref('excluded.record') })),
-        )
-        .execute();
-    }
-    const replaced = [...accepted.keys()].flatMap((barcode) => held.get(barcode) ?? []);
-    await moveOnShelves(transaction, replaced, [...accepted.values()]);
+    await write(transaction, accepted, held);
     return counts;
   });
 }

@@ -4,36 +4,46 @@ import { SAMPLES } from '../samples';
 import { ANYWHERE, countriesOf } from './countries';
 import { browse, type Unwanted } from './shelves';
 
-/** For each shelf. These bound the time of a search in which nothing qualifies. */
-const MOST_CANDIDATES = 40;
-const MOST_PAGES = 20;
+export interface Quest {
+  scanned: Product;
+  /** The provider's tag. */
+  country?: string;
+  unwanted: Unwanted;
+  /** The keys that have been offered for judging. */
+  seen: Set<string>;
+}
+
+const MOST_PAGES_OF_A_SHELF = 20;
 
 /** Not knowing the shopper's country, we start where the product in their hand is sold, and then look everywhere. */
-const marketsFor = (scanned: Product, country: string | undefined): (string | undefined)[] =>
+const marketsFor = ({ scanned, country }: Quest): (string | undefined)[] =>
   country ? [country, ANYWHERE] : [countriesOf(scanned)[0], undefined];
 
-/** Pages of keys of one kind that are worth judging. Keys are added to `seen`, and none comes twice. */
+/** Pages of keys of one kind that are worth judging: about `allowance` in all, and none that came before. */
 export async function* candidatesOfKind(
   { db, config }: Context,
+  quest: Quest,
   kind: string,
-  { scanned, country, unwanted, seen }: { scanned: Product; country?: string; unwanted: Unwanted; seen: Set<string> },
+  allowance: number,
 ): AsyncGenerator<string[]> {
+  const { scanned, unwanted, seen } = quest;
   const unseen = (keys: string[]) => keys.filter((key) => !seen.has(key) && seen.add(key));
   const samples = () =>
     unseen(SAMPLES.filter(({ categoryTags }) => categoryTags.includes(kind)).map(({ barcode }) => barcode));
 
   if (isSample(scanned)) yield samples();
 
-  for (const market of marketsFor(scanned, country)) {
-    const seenBefore = seen.size;
+  const limit = seen.size + allowance;
+  for (const country of marketsFor(quest)) {
     let pages = 0;
-    for await (const keys of browse(db, { kind, country: market }, unwanted)) {
+    // Even with the allowance spent, each market gets one page.
+    for await (const keys of browse(db, { kind, country }, unwanted)) {
       yield unseen(keys);
       pages += 1;
-      if (pages >= MOST_PAGES || seen.size - seenBefore >= MOST_CANDIDATES) break;
+      if (pages >= MOST_PAGES_OF_A_SHELF || seen.size >= limit) break;
     }
   }
 
-  // Nobody can buy a sample.
+  // Nobody can buy a sample, so only the demo offers one in place of a real product.
   if (config.mode === 'demo') yield samples();
 }

@@ -25,6 +25,8 @@ interface Search extends Wish {
   countryTag?: string;
 }
 
+/** This bounds the time of a search in which nothing qualifies, whatever the catalogue's size. */
+const MOST_PRODUCTS_JUDGED = 120;
 const WAIT_FOR_SEARCH_MS = 3_000;
 
 /** The allergens that are sure to be a Conflict for someone chosen. Typed ones are left to the rules. */
@@ -48,12 +50,15 @@ async function searchCatalogue(context: Context, search: Search): Promise<Produc
   const { scanned, scannedLevel, userId, countryTag } = search;
   const unwanted = { allergens: allergensOf(search), fromPosition: endOfSafer(scannedLevel) };
   const seen = new Set(catalogueKeys(scanned.barcode));
+  const quest = { scanned, country: countryTag, unwanted, seen };
+  const kinds = kindsOf(scanned);
   const found: Product[] = [];
 
-  for (const kind of kindsOf(scanned)) {
+  for (const [index, kind] of kinds.entries()) {
+    const allowance = (MOST_PRODUCTS_JUDGED - seen.size) / (kinds.length - index);
     const safer: ReturnType<typeof judge> = [];
     const isEnough = () => found.length + safer.length >= LIMITS.alternatives;
-    for await (const keys of candidatesOfKind(context, kind, { scanned, country: countryTag, unwanted, seen })) {
+    for await (const keys of candidatesOfKind(context, quest, kind, allowance)) {
       if (keys.length === 0) continue;
       // The account's own photograph of a label can show a Conflict that the record does not.
       for (const candidate of (await loadKnownProducts(context, userId, keys)).values())

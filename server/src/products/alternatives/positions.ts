@@ -28,8 +28,11 @@ function worryOf(findings: Findings): number {
 /** Undefined for a product that can be nobody's alternative. */
 export function positionOf({ product, scans = 0 }: CatalogueRecord): number | undefined {
   if (product.obsolete || !product.name || !product.ingredientsText) return undefined;
-  const findings = findingsOf(product);
-  if (!findings.ingredientsRead) return undefined;
+  // Reading every list would make an import half as slow again. So tags that name an allergen are taken at their word,
+  // but a record that names none is read: it would go to the front of the shelf, where every family looks first.
+  const namesAllergens = product.allergenTags.length + product.traceTags.length > 0;
+  const findings = findingsOf(namesAllergens ? { ...product, ingredientsText: '' } : product);
+  if (!namesAllergens && !findings.ingredientsRead) return undefined;
   const allergens = allergenBits((allergen) => {
     const presence = findings.subjects.get(allergen)?.presence;
     return presence === 'contains' || presence === 'traces';

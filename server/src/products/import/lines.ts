@@ -5,7 +5,7 @@ import { createGunzip } from 'node:zlib';
 
 /** The provider's largest records are under a megabyte. */
 export const LONGEST_LINE_BYTES = 8 * 1024 * 1024;
-const CHUNK_BYTES = 1024 * 1024;
+const CHUNK_BYTES = 256 * 1024;
 const NEWLINE = 0x0a;
 
 async function isGzipped(file: string): Promise<boolean> {

@@ -1,5 +1,6 @@
 import { LIMITS, type Product } from '@scanner/core/model';
 import type { Finding } from '@scanner/core/verdict';
+import { READ_LANGUAGES } from '@scanner/core/vocabulary';
 import { findingsOf } from '../findings';
 import { asRecord, asText, type ProviderRecord } from './values';
 
@@ -11,39 +12,36 @@ const PREFERRED_LANGUAGES = ['en', 'vi'];
 /** A translation much shorter than the list that it stands for is a stub. */
 const LEAST_SHARE_OF_LENGTH = 0.6;
 
-/** Each candidate costs a reading, and a few records have dozens. */
-const MOST_TRANSLATIONS_TRIED = 6;
+const FIELD_PREFIX = 'ingredients_text_';
 
-const LANGUAGE_FIELD = /^ingredients_text_([a-z]{2})$/;
+const languagesInFieldNames = (record: ProviderRecord): string[] =>
+  Object.keys(record).flatMap((field) => /^ingredients_text_([a-z]{2})$/.exec(field)?.[1] ?? []);
 
-function candidate(value: unknown, language: string | undefined): IngredientText[] {
-  // One character past the limit is enough for the reader to see that the list is too long to check.
-  const ingredientsText = asText(value)?.slice(0, LIMITS.labelLength + 1);
-  return ingredientsText ? [{ ingredientsText, language }] : [];
-}
-
-/** Every distinct list in the record, the main one first. */
+/** The record's main list, then those that might be better. Each text comes once. */
 function listsIn(record: ProviderRecord): IngredientText[] {
-  const byLanguage = new Map(Object.entries(asRecord(record.ingredients_text_languages)));
-  for (const field in record) {
-    const language = field.length === 19 ? LANGUAGE_FIELD.exec(field)?.[1] : undefined;
-    if (language && record[field]) byLanguage.set(language, record[field]);
-  }
-  const mainLanguage = asText(record.lang);
-  const translations = [...byLanguage]
-    .flatMap(([language, text]) => candidate(text, language))
-    .sort((a, b) => b.ingredientsText.length - a.ingredientsText.length);
-  // A reply puts the language that was asked for in `ingredients_text`, if the record has it.
-  const plain = candidate(record.ingredients_text, mainLanguage);
-  const inMainLanguage = translations.filter(({ language }) => language === mainLanguage);
-  const isTranslated = translations.some(({ ingredientsText }) => ingredientsText === plain[0]?.ingredientsText);
-  const lists = isTranslated ? [...inMainLanguage, ...translations.filter(isSameAs(plain[0]))] : plain;
-  return [...lists, ...inMainLanguage, ...translations].filter(
-    (list, index, all) => all.findIndex(isSameAs(list)) === index,
-  );
-}
+  const gathered = asRecord(record.ingredients_text_languages);
+  const lists: IngredientText[] = [];
+  const add = (value: unknown, language: string | undefined) => {
+    // One character past the limit is enough for the reader to see that the list is too long to check.
+    const ingredientsText = asText(value)?.slice(0, LIMITS.labelLength + 1);
+    if (ingredientsText && lists.every((list) => list.ingredientsText !== ingredientsText)) {
+      lists.push({ ingredientsText, language });
+    }
+  };
+  const textIn = (language: string) => asText(record[FIELD_PREFIX + language]) ?? asText(gathered[language]);
 
-const isSameAs = (list?: IngredientText) => (other: IngredientText) => other.ingredientsText === list?.ingredientsText;
+  const mainLanguage = asText(record.lang);
+  const plain = asText(record.ingredients_text);
+  // In a reply, `ingredients_text` can be in the language that was asked for instead of the main one.
+  if (!PREFERRED_LANGUAGES.some((language) => plain === textIn(language))) add(plain, mainLanguage);
+  for (const language of [mainLanguage ?? '', ...READ_LANGUAGES]) add(textIn(language), language);
+  // A list that we cannot read is still worth showing, and can still name an allergen.
+  if (lists.length === 0) {
+    for (const language of [...Object.keys(gathered), ...languagesInFieldNames(record)])
+      add(textIn(language), language);
+  }
+  return lists;
+}
 
 const isCertain = ({ presence }: Finding) => presence === 'contains' || presence === 'traces';
 
@@ -79,7 +77,6 @@ export function withIngredientText(product: Omit<Product, keyof IngredientText>,
   const better = others
     .filter((list) => !isStub(list, main) && isImprovement(list))
     .sort((a, b) => preference(a) - preference(b))
-    .slice(0, MOST_TRANSLATIONS_TRIED)
     .find((list) => findingsOf(list).ingredientsRead && losesNothing(list, main));
   return better ?? main;
 }
