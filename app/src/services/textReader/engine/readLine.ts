@@ -18,7 +18,11 @@ const ROOM_FOR_LETTERS = 1.05;
 const NEAR_TIE = 0.05;
 
 /** Words and letters that give a language away, even as the English model reads them. */
-const CUES: [Language, RegExp][] = [['vie', /[ăđơưẠ-ỹ]|\b(th[aà]nh ph[aâ]n|san pham|bao quan|huong lieu)\b/iu]];
+const CUES: [Language, RegExp][] = [
+  ['vie', /[ăđơưẠ-ỹ]|\b(th[aà]nh ph[aâ]n|san pham|bao quan|huong lieu)\b/iu],
+  ['deu', /\b(zutaten|und|mit|von|enthalten|enth.lt|spuren|zucker|wasser|salz)\b/iu],
+  ['fra', /ingrédients|\b(de|du|et|sucre|eau|sel|lait|farine|huile|peut|contenir|contient)\b/iu],
+];
 
 const spelt = (words: Word[]) => words.filter(({ text }) => /\p{L}{2}/u.test(text));
 
