@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, Waiting } from '../../components';
-import { useOnline } from '../../hooks/data';
 import { wordError } from '../../i18n/failureWording';
 import { AdviceCard } from './AdviceCard';
 import { ScoreCard } from './ScoreCard';
@@ -9,18 +8,17 @@ import { WeeksCard } from './WeeksCard';
 
 export function MonthReport({ month }: { month: string }) {
   const { t } = useTranslation(['report', 'common']);
-  const online = useOnline();
   const state = useReport(month);
 
   if (state.status === 'loading') return <Waiting label={t('loading')} />;
+  if (state.status === 'offline') {
+    return (
+      <EmptyState icon="cloud-offline-outline" tone="neutral" title={t('common:needsConnection')} body={t('offline')} />
+    );
+  }
   if (state.status === 'failed') {
     return (
-      <EmptyState
-        icon="cloud-offline-outline"
-        tone="neutral"
-        title={t(online ? 'failed' : 'common:needsConnection')}
-        body={wordError(state.error)}
-      >
+      <EmptyState icon="alert-circle-outline" tone="neutral" title={t('failed')} body={wordError(state.error)}>
         <Button label={t('common:retry')} onPress={state.retry} />
       </EmptyState>
     );

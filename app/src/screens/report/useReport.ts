@@ -1,13 +1,15 @@
 import { monthlyReportSchema, type MonthlyReport } from '@scanner/core/api';
 import { useQuery } from '@tanstack/react-query';
-import { useAccount, useFamily } from '../../hooks/data';
+import { useAccount, useFamily, useOnline } from '../../hooks/data';
 import { useLanguage } from '../../i18n';
 import type { Topic } from '../../services/account';
 import { valueOrThrow } from '../../services/api';
 import { useSession } from '../../stores/session';
+import { mayTryAgain } from '../result/ai/mayTryAgain';
 
 export type ReportState =
   | { status: 'loading' }
+  | { status: 'offline' }
   | { status: 'failed'; error: Error; retry: () => unknown }
   | { status: 'loaded'; report: MonthlyReport; awaitsAdvice: boolean };
 
@@ -17,6 +19,7 @@ const TOPICS: Topic[] = ['journal', 'products'];
 export function useReport(month: string): ReportState {
   const { api, sync } = useAccount();
   const family = useFamily();
+  const online = useOnline();
   const language = useLanguage();
   const hasAi = useSession(({ serverInfo }) => serverInfo?.ai !== 'off');
 
@@ -33,6 +36,7 @@ export function useReport(month: string): ReportState {
       return fetchReport(false);
     },
     meta: { topics: TOPICS },
+    enabled: ({ state }) => online && mayTryAgain(state),
     gcTime: 0,
   });
 
@@ -43,7 +47,8 @@ export function useReport(month: string): ReportState {
     gcTime: 0,
   });
 
-  if (figures.error && !figures.isFetching) return { status: 'failed', error: figures.error, retry: figures.refetch };
-  if (!figures.data) return { status: 'loading' };
-  return { status: 'loaded', report: advised.data ?? figures.data, awaitsAdvice: advised.isFetching };
+  const { data, error, isFetching, refetch } = figures;
+  if (data && !error) return { status: 'loaded', report: advised.data ?? data, awaitsAdvice: advised.isFetching };
+  if (!online) return { status: 'offline' };
+  return error && !isFetching ? { status: 'failed', error, retry: refetch } : { status: 'loading' };
 }

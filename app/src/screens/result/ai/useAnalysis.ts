@@ -4,9 +4,10 @@ import type { Assessment } from '@scanner/core/verdict';
 import { useQuery } from '@tanstack/react-query';
 import { useAccount, useConsent, useOnline } from '../../../hooks/data';
 import { useLanguage } from '../../../i18n';
-import { ApiError, isUnreachable, refusalCode } from '../../../services/api';
+import { ApiError, refusalCode } from '../../../services/api';
 import { useSession } from '../../../stores/session';
 import { analyse } from './analyse';
+import { mayTryAgain } from './mayTryAgain';
 import { membersToAnalyse } from './memberAnalyses';
 
 export type AnalysisState =
@@ -14,9 +15,7 @@ export type AnalysisState =
   | { status: 'failed'; error: Error; retry: () => unknown };
 
 function stateAfter(error: Error, retry: () => unknown): AnalysisState {
-  const failure = error instanceof ApiError ? error.failure : undefined;
-  if (failure && isUnreachable(failure)) return { status: 'offline' };
-  const code = failure && refusalCode(failure);
+  const code = error instanceof ApiError && refusalCode(error.failure);
   if (code === 'ai_off') return { status: 'off' };
   return code === 'analysis_limit' ? { status: 'limit' } : { status: 'failed', error, retry };
 }
@@ -32,11 +31,12 @@ export function useAnalysis(product: KnownProduct, assessment: Assessment): Anal
   const isOff = useSession(({ serverInfo }) => serverInfo?.ai === 'off');
   const hasIngredients = ingredientsOf(product).trim() !== '';
   const members = membersToAnalyse(product, assessment);
+  const isWanted = isFocused && !isOff && hasIngredients && members.length > 0;
 
   const { error, isFetching, refetch } = useQuery({
     queryKey: ['analysis', product.productKey, textFingerprint(product), members, consent],
     queryFn: () => analyse(account, { product, members, consent, language }).then(() => null),
-    enabled: online && isFocused && !isOff && hasIngredients && members.length > 0,
+    enabled: ({ state }) => online && isWanted && mayTryAgain(state),
     gcTime: 0,
   });
 
