@@ -12,12 +12,15 @@ export const EXPO_ENV = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: 
 
 /** Where the web build goes, and where the server looks for it. */
 export const WEB_DIR = resolve(process.env.WEB_DIR ?? join(APP_DIR, 'dist/web'));
+const PHONES_DIR = join(APP_DIR, 'dist/phones');
 
 export const prepareAssets = () => copyReaderAssets(join(APP_DIR, 'public'));
 
-export async function exportApp(platforms: string[]): Promise<void> {
+export async function exportApp(
+  platforms: string[],
+  folder = platforms.includes('web') ? WEB_DIR : PHONES_DIR,
+): Promise<void> {
   await prepareAssets();
-  const folder = platforms.includes('web') ? WEB_DIR : join(APP_DIR, 'dist/phones');
   const flags = platforms.flatMap((platform) => ['--platform', platform]);
   // Hermes' compiler has no build for Linux on Arm.
   if (process.platform === 'linux' && process.arch === 'arm64') flags.push('--no-bytecode');

@@ -1,7 +1,7 @@
 import type { Language } from '@scanner/core/model';
 import type { Locale } from 'date-fns';
 import { format } from 'date-fns/format';
-import { formatDistanceToNowStrict } from 'date-fns/formatDistanceToNowStrict';
+import { formatDistanceToNow } from 'date-fns/formatDistanceToNow';
 import { enGB } from 'date-fns/locale/en-GB';
 import { vi } from 'date-fns/locale/vi';
 import { parseISO } from 'date-fns/parseISO';
@@ -18,7 +18,7 @@ function formatsFor(language: Language, locale: Locale) {
     shortDay: dateAs('d MMM'),
     month: dateAs('LLLL yyyy'),
     dayAndTime: dateAs('PP, p'),
-    ago: (iso: string) => formatDistanceToNowStrict(parseISO(iso), { locale, addSuffix: true }),
+    ago: (iso: string) => formatDistanceToNow(parseISO(iso), { locale, addSuffix: true }),
     number: (value: number) => numbers.format(value),
     percent: (share: number) => percents.format(share),
     money: (amount: number, currency: string) => amount.toLocaleString(language, { style: 'currency', currency }),

@@ -51,7 +51,7 @@ export const DARK: Palette = {
   text: '#fff6e9',
   mutedText: '#bdb2c4',
   onFill: INK,
-  frost: '#1b1330c7',
+  frost: '#271c44e6',
   scrim: '#00000099',
   tones: tones({
     action: tone(PINK),
@@ -71,7 +71,7 @@ export const LIGHT: Palette = {
   text: INK,
   mutedText: '#645a70',
   onFill: INK,
-  frost: '#fdf8f0db',
+  frost: '#ffffffeb',
   scrim: '#00000080',
   tones: tones({
     action: tone(PINK, '#c8175a'),

@@ -50,6 +50,9 @@ export type Product = z.infer<typeof productSchema>;
 export const isSample = ({ barcode }: Pick<Product, 'barcode'>): boolean =>
   barcode.length === 13 && barcode.startsWith('952');
 
+/** The `fetchedAt` of a record from an export that bears no date. It is stale, and older than any other. */
+export const UNKNOWN_DATE = '1970-01-01T00:00:00.000Z';
+
 const CACHE_MS = LIMITS.productCacheDays * 24 * 60 * 60 * 1000;
 
 export const isStale = (product: Pick<Product, 'barcode' | 'fetchedAt'>, now = new Date()): boolean =>

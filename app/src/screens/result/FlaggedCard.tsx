@@ -24,7 +24,9 @@ export function FlaggedCard({ flags }: { flags: FlaggedIngredient[] }) {
             </Inline>
             <Text>{explanation}</Text>
             <Text variant="small" color="muted">
-              {flag.spans.length > 0 && `${t('flagged.printedAs', { ingredient: flag.ingredient })}\n`}
+              {flag.spans.length > 0 &&
+                !explanation.includes(flag.ingredient) &&
+                `${t('flagged.printedAs', { ingredient: flag.ingredient })}\n`}
               {t('flagged.source', { source })}
             </Text>
           </Column>

@@ -35,7 +35,7 @@ export function MemberRow({ verdict }: { verdict: MemberVerdict }) {
       </Inline>
       {shown.map(({ level, headline }, index) => (
         <Text key={index} color={level === 'conflict' ? level : undefined}>
-          {t('reason', { headline, name, level: t(`common:level.${level}`) })}
+          {headline} <Text color="muted">{t('levelFor', { name, level: t(`common:level.${level}`) })}</Text>
         </Text>
       ))}
       {reasons.length === 0 && <Text color="muted">{t('nothingFound', { name })}</Text>}

@@ -1,4 +1,4 @@
-import { isSample, type Product } from '@scanner/core/model';
+import { isSample, UNKNOWN_DATE, type Product } from '@scanner/core/model';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { Button, Card, Text } from '../../components';
@@ -20,7 +20,9 @@ export function OriginCard({ record }: { record: Product }) {
     );
   }
   const facts = [
-    t('origin.fetched', { database, age: ago(record.fetchedAt) }),
+    record.fetchedAt === UNKNOWN_DATE
+      ? t('origin.undated', { database })
+      : t('origin.fetched', { database, age: ago(record.fetchedAt) }),
     record.lastModifiedAt && t('origin.edited', { day: day(record.lastModifiedAt) }),
     isStandIn && t('origin.standIn'),
   ];

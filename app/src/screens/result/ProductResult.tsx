@@ -5,6 +5,8 @@ import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Notice, ProductSummary } from '../../components';
 import { useFamily } from '../../hooks/data';
+import { BoughtBefore } from '../journal/BoughtBefore';
+import { AiCard } from './ai/AiCard';
 import { needsPhoto } from './caveats';
 import { FlaggedCard } from './FlaggedCard';
 import { IngredientsCard } from './IngredientsCard';
@@ -51,7 +53,9 @@ export function ProductResult({ product, memberIds, ensureScan, onPhotograph, on
       )}
       {showsDetails && (
         <>
+          <BoughtBefore productKey={product.productKey} />
           <FlaggedCard flags={flags} />
+          {assessment && <AiCard product={product} assessment={assessment} />}
           <IngredientsCard
             product={product}
             reasons={flags}

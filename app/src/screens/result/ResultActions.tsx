@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Inline, Text } from '../../components';
 import { useOnline } from '../../hooks/data';
+import { AddToJournalButton } from '../journal/AddToJournalButton';
 
 interface Props {
   product: KnownProduct;
@@ -11,7 +12,7 @@ interface Props {
   ensureScan: () => Promise<string>;
 }
 
-export function ResultActions({ product, memberIds }: Props) {
+export function ResultActions({ product, memberIds, ensureScan }: Props) {
   const { t } = useTranslation(['result', 'common']);
   const navigation = useNavigation();
   const online = useOnline();
@@ -27,6 +28,7 @@ export function ResultActions({ product, memberIds }: Props) {
             onPress={() => navigation.navigate('Alternatives', { productKey: product.productKey, memberIds })}
           />
         )}
+        <AddToJournalButton product={product} memberIds={memberIds} ensureScan={ensureScan} style={styles.action} />
       </Inline>
       {product.record && !online && (
         <Text variant="small" color="muted" centered>

@@ -1,5 +1,5 @@
 import { parseBarcode } from '@scanner/core/barcode';
-import { categoryOf, isStale, type KnownProduct } from '@scanner/core/model';
+import { categoryOf, isStale, UNKNOWN_DATE, type KnownProduct } from '@scanner/core/model';
 import type { Assessment } from '@scanner/core/verdict';
 import type { IconName } from '../../components';
 import type wording from '../../i18n/locales/en/result.json';
@@ -13,6 +13,7 @@ export const CAVEAT_ICONS: Record<Caveat, IconName> = {
   alsoPhotographed: 'camera-outline',
   inStore: 'storefront-outline',
   stale: 'time-outline',
+  undated: 'time-outline',
   obsolete: 'archive-outline',
   toy: 'extension-puzzle-outline',
   noNutrition: 'help-circle-outline',
@@ -25,6 +26,7 @@ export function caveatsOf(product: KnownProduct, assessment: Assessment, anyoneL
   const { record, label } = product;
   const { healthChecked, missingNutrients } = assessment;
   const barcode = parseBarcode(product.productKey);
+  const undated = record?.fetchedAt === UNKNOWN_DATE;
   const onlyMissing = missingNutrients.length === 1 && missingNutrients[0];
   const holds: Record<Caveat, unknown> = {
     noConsent: !healthChecked,
@@ -32,7 +34,8 @@ export function caveatsOf(product: KnownProduct, assessment: Assessment, anyoneL
     photographed: label && !record,
     alsoPhotographed: label && record,
     inStore: record && barcode.kind === 'barcode' && barcode.inStore,
-    stale: record && isStale(record),
+    stale: record && isStale(record) && !undated,
+    undated,
     obsolete: record?.obsolete,
     toy: categoryOf(product) === 'toy',
     noNutrition: missingNutrients.length > 1,

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, Scanner, Screen } from '../../components';
 import { useFamily } from '../../hooks/data';
 import { useChosenMemberIds, useScanChoices } from '../../stores/scanChoices';
+import { useTripTool } from '../trip/useTripTool';
 import { ScanChoicesBar } from './ScanChoicesBar';
 
 export function ScanScreen() {
@@ -11,6 +12,7 @@ export function ScanScreen() {
   const { profiles } = useFamily();
   const memberIds = useChosenMemberIds(profiles);
   const category = useScanChoices((choices) => choices.category);
+  const tripTool = useTripTool();
 
   if (profiles.length === 0) {
     return (
@@ -38,6 +40,7 @@ export function ScanScreen() {
           fullLabel: t('common:photographIngredients'),
           onPress: () => navigation.navigate('Label', { category, memberIds }),
         },
+        tripTool,
       ]}
     />
   );

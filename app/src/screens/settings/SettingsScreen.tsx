@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ListRow, Notice, Screen, Section } from '../../components';
+import { PremiumCard } from '../../premium/PremiumCard';
 import { useSession } from '../../stores/session';
 import { SyncBanner } from '../sync/SyncBanner';
 import { AccountSection } from './AccountSection';
@@ -14,6 +15,7 @@ export function SettingsScreen() {
   return (
     <Screen title={t('common:tab.Settings')}>
       <SyncBanner />
+      <PremiumCard />
       <AppearanceSection />
       <PrivacySection />
       <AccountSection />

@@ -1,0 +1,20 @@
+import { expect, it } from 'vitest';
+import { Sightings } from '../../src/components/scanner/sightings';
+
+const readsAt = (times: number[]) => {
+  const sightings = new Sightings();
+  return times.filter((time) => sightings.see('9520000000011', time));
+};
+
+it('reads a code once however long it is held in view', () => {
+  expect(readsAt(Array.from({ length: 100 }, (_, frame) => frame * 300))).toEqual([0]);
+});
+
+it('reads it again after it was taken away, but not after a blurred second', () => {
+  expect(readsAt([0, 1000, 3000])).toEqual([0, 3000]);
+});
+
+it('reads two codes in one view once each', () => {
+  const sightings = new Sightings();
+  expect(['a', 'b', 'a', 'b'].map((key, frame) => sightings.see(key, frame * 100))).toEqual([true, true, false, false]);
+});
