@@ -4,8 +4,8 @@ import { once } from './lexicon';
 import { keyOf } from './keys';
 import type { Token } from './tokens';
 
-/** "322i" is a kind of 322, but "150d" and "150a" are different additives. */
-const NUMBER = /^(e|ins)?([1-9]\d{2}|1[0-5]\d{2})([a-h])?(?:i{1,3}|iv|vi{0,3})?$/;
+/** "322i" is a kind of 322, but "150d" and "150a" are different additives. An "F" is a misread "E". */
+const NUMBER = /^(?:(e|ins|sin)|f)?([1-9]\d{2}|1[0-5]\d{2})([a-h])?(?:i{1,3}|iv|vi{0,3})?$/;
 const UNITS = new Set(['%', 'g', 'mg', 'kg', 'ml', 'kcal', 'kj', 'ppm', 'iu']);
 /** What may stand between a role and its numbers: "colours (102, 110 and 129)". */
 const LIST_WORDS = new Set([':', '(', ';', '&', '-', 'and', 'va', 'i', 'ii', 'iii']);

@@ -18,17 +18,17 @@ export function isCutShort(text: string, tokens: readonly Token[], cues: readonl
   return endsOnCue && (last === ':' || last.startsWith('cont'));
 }
 
-function endsInsideBracket(tokens: readonly Token[]): boolean {
-  for (let index = tokens.length - 1; index >= 0; index -= 1) {
-    const key = tokens[index]?.key;
-    if (key === '(' || key === ')' || key === '.') return key === '(';
-  }
-  return false;
+function lastMarkAmong(tokens: readonly Token[], marks: string[]): string | undefined {
+  let index = tokens.length - 1;
+  while (index >= 0 && !marks.includes(tokens[index]?.key ?? '')) index -= 1;
+  return tokens[index]?.key;
 }
+
+const endsInsideBracket = (tokens: readonly Token[]) => lastMarkAmong(tokens, ['(', ')', '.']) === '(';
 
 function endsInsideWord(tokens: readonly Token[]): boolean {
   const last = tokens.at(-1);
-  if (last?.kind !== 'word' || !tokens.some(({ key }) => key === SEPARATOR)) return false;
+  if (last?.kind !== 'word' || lastMarkAmong(tokens, [SEPARATOR, '.']) !== SEPARATOR) return false;
   const spelling = foldText(last.written);
   if (spelling.length < 3)
     return tokens.at(-2)?.key === SEPARATOR && !last.word?.isIngredient && !/[^a-z]/i.test(last.written);

@@ -109,8 +109,8 @@ function describeWord(word: Word, entry: Entry, term: string): void {
   }
 
   const { length } = word.spelling;
-  word.isPart ||= length > 2;
   word.isStem ||= isName && (length >= STEM_LENGTH || term.includes('*'));
+  word.isPart ||= word.isStem || (length > 2 && entry.language !== 'other');
   if (entry.language === 'other') return;
   word.isCommon ||= term.endsWith('~');
   // A guess may add a warning, but never the "free" that takes one away.

@@ -6,37 +6,11 @@ const SHORT = 4;
 const ANY_SLIP_LENGTH = 7;
 
 /** Shapes that a photo confuses, each with the letters that it really was. */
-const SHAPES: Record<string, string> = {
-  rn: 'm',
-  lc: 'k',
-  cl: 'd',
-  vv: 'w',
-  ii: 'll',
-  '0': 'o',
-  '1': 'l',
-  '5': 's',
-  '|': 'l',
-  '!': 'l',
-};
-const SHAPE = /rn|lc|cl|vv|ii|[015|!]/g;
-const SIMILAR_LETTERS = [
-  'iltj',
-  'tf',
-  'ec',
-  'eo',
-  'ao',
-  'ae',
-  'uv',
-  'vw',
-  'nr',
-  'kh',
-  'un',
-  'vy',
-  'hb',
-  'hn',
-  'gq',
-  'kx',
-];
+const SHAPES = new Map(
+  'rn=m lc=k cl=d vv=w ii=u eib=eiss 0=o 1=l 5=s |=l !=l'.split(' ').map((pair) => pair.split('=') as [string, string]),
+);
+const SHAPE = new RegExp([...SHAPES.keys()].map((shape) => shape.replace('|', '\\|')).join('|'), 'g');
+const SIMILAR_LETTERS = 'iltj tf ef eco ao ae uv vw vy un nr hn hb kh kx gq'.split(' ');
 const THIN_LETTERS = 'ilt';
 
 // One slip leaves either the start of a word or its end as it was: two letters of it, or one of a short word.
@@ -88,11 +62,13 @@ function nearestTo(seen: string): Word | undefined {
   return nearest;
 }
 
+export const reshape = (spelling: string): string => spelling.replace(SHAPE, (shape) => SHAPES.get(shape) ?? shape);
+
 /** The word that an unknown one was before a photo or a typist spoilt it: "rnilk", "Mik", "peanvts". */
 export function correctMisread(spelling: string): Word | undefined {
   // An amount such as "100g" or "b12" is no misread.
   if (spelling.length < SHORT - 1 || /^\d{2}|^[a-z]\d+$/.test(spelling)) return undefined;
-  const reshaped = spelling.replace(SHAPE, (shape) => SHAPES[shape] ?? shape);
+  const reshaped = reshape(spelling);
   const exact = reshaped === spelling ? undefined : wordOf(keyOf(reshaped));
   if (exact?.isIngredient) return exact;
 

@@ -32,7 +32,10 @@ function senseOfAmbiguous(entry: Entry, token: Token, from: number, label: Label
     return entry.needs === 'language' && (inLanguage || isWholeIngredient) ? entry.sense : undefined;
   }
 
-  if (!inLanguage || token.repair || !couldBeWrittenAs(token.written, term)) return undefined;
+  if (!inLanguage || token.repair) return undefined;
+  // A photo often gets the tone wrong, so "mẻ" between two commas may have been "mè".
+  if (!couldBeWrittenAs(token.written, term))
+    return !entry.isCue && standsUnexplained(label.tokens, from, from + 1) ? 'unspecified' : undefined;
   if (entry.needs !== 'spelling') return entry.sense;
   // "me" is tamarind on a label that prints its accents, and may be sesame on one that does not.
   return entry.isCue || label.isAccented ? undefined : 'unspecified';

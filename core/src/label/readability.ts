@@ -17,7 +17,8 @@ export interface Evidence {
 }
 
 /** No table could hold every chemical or Latin name, but their endings give them away. */
-const TECHNICAL_NAME = /^[a-z]{3,}(?:ate|ide|yl|ine|ene|one|ose|ase|ium|ic|eth|ol|ensis|folia|ifera|ique|ed|ing)s?$/;
+const TECHNICAL_NAME =
+  /^[a-z]{3,}(?:ate|ide|yl|ine|ene|one|ose|ase|ium|ic|eth|ol|ensis|folia|ifera|ique|ato|ico|ica|uro|us|ed|ing)s?$/;
 
 const FIRST_NON_LATIN = '\u0370';
 /** A word in another script, unlike the "β" of "β-carotene". It could be anything, so nothing outweighs it. */
@@ -83,7 +84,8 @@ function holdsWholeList(section: Token[], { tokens, cues }: Evidence): boolean {
 function isNotAList({ tokens, cues, names, statements }: Evidence, { ingredients }: Tally): boolean {
   const count = (subject: string) => cues.filter((cue) => cue.subject === subject).length;
   if (count('elsewhere') > 0 && ingredients < WHOLE_LIST) return true;
-  if (count('nutrition') >= 2 && count('heading') === 0 && ingredients < 3 * count('nutrition')) return true;
+  if (count('nutrition') >= 2 && count('heading') === 0 && ingredients - count('nutrient') < 2 * WHOLE_LIST)
+    return true;
 
   if (ingredients >= 3 && count('nutrient') >= ingredients) return true;
   const isOneItem = !tokens.some(({ key }) => key === SEPARATOR || key === '-');

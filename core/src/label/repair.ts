@@ -1,6 +1,6 @@
-import { splitCompound, type Part } from './compounds';
+import { splitCompound, type Part, type Split } from './compounds';
 import { wordOf } from './lexicon';
-import { correctMisread } from './misreads';
+import { correctMisread, reshape } from './misreads';
 import { keyOf } from './keys';
 import { wordToken, type Token } from './tokens';
 
@@ -21,7 +21,14 @@ const joinedToken = (pieces: Token[], first: Token, last: Token) =>
 function wereOneWord(first: Token, mark: Token | undefined, second: Token): boolean {
   const bothKnown = first.word !== undefined && second.word !== undefined;
   const hyphenated = second.gap !== ' ' && second.gap.includes('-');
-  if (bothKnown && !hyphenated) return false;
+  // Two letters are a word in some language, so "se same" deserves a second look.
+  if (bothKnown && !hyphenated)
+    return (
+      first.spelling.length < 3 &&
+      !mark &&
+      wordOf(keyOf(first.spelling + second.spelling))?.isStem === true &&
+      !second.word?.warns
+    );
   const dashed = mark?.key === '-';
   if (mark && !dashed && mark.gap + second.gap !== '') return false;
 
@@ -74,8 +81,15 @@ function isMostlyKnown({ spelling }: Token, parts: Part[]): boolean {
   return spelling.length >= LONG_WORD && known * 2 >= spelling.length;
 }
 
+function splitAsPrintedOrReshaped(spelling: string): Split {
+  const split = splitCompound(spelling);
+  const reshaped = split.isWhole || spelling.length < LONG_WORD ? spelling : reshape(spelling);
+  const second = reshaped === spelling ? split : splitCompound(reshaped);
+  return second.isWhole ? second : split;
+}
+
 function respell(token: Token): Token[] {
-  const { parts, isWhole } = splitCompound(token.spelling);
+  const { parts, isWhole } = splitAsPrintedOrReshaped(token.spelling);
   // Short harmless words can spell anything: "seasame" is not "sea same".
   const isPlausible = parts.some(({ word }) => word.warns) || parts.every(({ word }) => word.spelling.length > 4);
   const guess = isWhole && isPlausible ? undefined : correctMisread(token.spelling);

@@ -27,11 +27,9 @@ const WORD = String.raw`[\d${LETTER}]+(?:[|!][${LETTER}]+)*`;
 const MARK = String.raw`[,;.:()[\]{}&%!?/+|•·●…–—，、。]|-(?<=[\s%)]-)`;
 const TOKEN = new RegExp(`(${NUMBER})|(${WORD})|${MARK}`, 'g');
 
-const MARK_KEYS: Record<string, string> = {
-  ...{ '.': '.', '!': '.', '?': '.', '…': '.', '。': '.', ':': ':', '%': '%' },
-  ...{ '(': '(', '[': '(', '{': '(', ')': ')', ']': ')', '}': ')' },
-  ...{ '-': '-', '–': '-', '—': '-', '&': '&', '+': '&', '/': '&' },
-};
+/** The marks that mean the same to the reader, by their key. Any other mark is a `SEPARATOR`. */
+const MARKS = { '.': '.!?…。', ':': ':', '%': '%', '(': '([{', ')': ')]}', '-': '-–—', '&': '&+/' };
+const MARK_KEYS = new Map(Object.entries(MARKS).flatMap(([key, marks]) => [...marks].map((mark) => [mark, key])));
 export const SEPARATOR = ';';
 
 export function wordToken(spelling: string, written: string, start: number, end: number, gap: string): Token {
@@ -69,7 +67,7 @@ export function tokenise(text: string): Token[] {
     }
     if (found[2]) tokens.push(wordToken(foldText(written), written, start, previousEnd, gap));
     else if (found[1]) tokens.push(signToken('number', written, written, start, gap));
-    else tokens.push(signToken('mark', MARK_KEYS[written] ?? SEPARATOR, written, start, gap));
+    else tokens.push(signToken('mark', MARK_KEYS.get(written) ?? SEPARATOR, written, start, gap));
   }
   return tokens;
 }

@@ -24,7 +24,7 @@ export function alcoholInRecord(
   if ([...categoryTags, ...labelTags].some((tag) => ALCOHOL_FREE_TAG.test(tag))) return undefined;
   const category = categoryTags.find((tag) => ALCOHOLIC_CATEGORY.test(tag));
   if (category) return shownBy(category.slice('en:'.length).replaceAll('-', ' '));
-  return mayBeDrink(categoryTags) ? inText() : undefined;
+  return alcoholPercent === undefined && mayBeDrink(categoryTags) ? inText() : undefined;
 }
 
 /** False if the database files the product as something else, such as a sauce made with wine. */

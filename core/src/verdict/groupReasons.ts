@@ -1,6 +1,7 @@
 import { ADDITIVE_FAMILIES } from '../vocabulary';
 import type { Group } from './needs';
 import { reasonOf } from './reason';
+import { ALCOHOL_RULES } from './rules/alcoholRules';
 import { LIMIT_LIST } from './rules/limitList';
 import { NUTRIENT_LIMITS } from './rules/nutrientLimits';
 import { SUBSTANCE_RULES } from './rules/substanceRules';
@@ -42,12 +43,8 @@ function* additiveCandidates({ subjects, category }: Findings): Generator<Candid
 
 function* alcoholCandidates({ alcohol }: Findings): Generator<Candidate> {
   if (!alcohol) return;
-  yield { groups: ['pregnant'], reason: reasonOf('alcohol_pregnancy', 'alcohol', 'uk_alcohol_pregnancy', alcohol) };
-  yield { groups: ['minor'], reason: reasonOf('alcohol_under_age', 'alcohol', 'uk_alcohol_children', alcohol) };
-  yield {
-    groups: ['breastfeeding'],
-    reason: reasonOf('alcohol_breastfeeding', 'alcohol', 'nhs_alcohol_breastfeeding', alcohol),
-  };
+  for (const { group, rule, source } of ALCOHOL_RULES)
+    yield { groups: [group], reason: reasonOf(rule, 'alcohol', source, alcohol) };
 }
 
 // The candidates are the same for every member, so a family of eight pays for them once.

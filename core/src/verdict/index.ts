@@ -1,8 +1,11 @@
 export { assess } from './assess';
 export * from './display';
 export * from './judgeMember';
+export type { Group } from './needs';
 export { isReadableText, readProduct } from './readProduct';
 export * from './ruleList';
+export * from './rules/alcoholRules';
+export * from './rules/allergenRules';
 export * from './rules/limitList';
 export * from './rules/nutrientLimits';
 export * from './rules/substanceRules';

@@ -12,7 +12,7 @@ export interface Circumstances {
   aiFindings?: AiFinding[];
 }
 
-const GROUPS_THAT_NEED_THE_LIST: readonly Group[] = ['child', 'pregnant', 'breastfeeding', 'kidney_disease'];
+export const GROUPS_THAT_NEED_THE_LIST: readonly Group[] = ['child', 'pregnant', 'breastfeeding', 'kidney_disease'];
 
 /** Suitable means that we checked. */
 function isUnchecked(findings: Findings, needs: HealthNeeds, groups: readonly Group[]): boolean {

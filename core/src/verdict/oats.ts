@@ -1,15 +1,21 @@
 import { itemAround, type Mention, type Reading } from '../label';
 
 /**
- * Whether a label calls these oats gluten-free, or says so of the whole product.
+ * The oats that a label calls gluten-free: all of them if it says so of the whole product.
  * "Gluten-free flour, oats" says neither.
  */
-export function areGlutenFree(oats: Mention, reading: Reading): boolean {
-  const oatsItem = itemAround(reading, oats);
-  return reading.mentions.some((mention) => {
-    if (mention.subject !== 'gluten' || mention.presence !== 'denied' || !/^gl/i.test(mention.words)) return false;
-    const item = itemAround(reading, mention);
-    const namesAnotherFood = item.some(({ key, word }) => word?.isIngredient && !key.startsWith('glut'));
-    return item[0] === oatsItem[0] || !namesAnotherFood;
-  });
+export function glutenFreeOats(reading: Reading): Set<Mention> {
+  const oats = reading.mentions.filter(({ subject }) => subject === 'oats');
+  if (oats.length === 0) return new Set();
+
+  const claims = reading.mentions
+    .filter(({ subject, presence, words }) => subject === 'gluten' && presence === 'denied' && /^gl/i.test(words))
+    .map((mention) => itemAround(reading, mention));
+  const isOfWholeProduct = claims.some((item) =>
+    item.every(({ key, word }) => !word?.isIngredient || key.startsWith('glut')),
+  );
+  const claimed = new Set(claims.flat());
+  return new Set(
+    oats.filter((mention) => isOfWholeProduct || itemAround(reading, mention).every((token) => claimed.has(token))),
+  );
 }

@@ -3,22 +3,13 @@ import { findingOf, strongerOf } from './findings';
 import type { HealthNeeds } from './needs';
 import { isKnown, type OwnTerm } from './ownTerms';
 import { reasonOf } from './reason';
-import type { RuleId } from './ruleList';
-import type { SourceId } from './sources';
+import { ALLERGEN_RULES } from './rules/allergenRules';
 import type { Finding, Findings, Reason } from './types';
-
-const ALLERGEN_RULES: Record<Finding['presence'], [RuleId, SourceId]> = {
-  contains: ['allergen', 'eu_allergens'],
-  traces: ['allergen_traces', 'fsa_precautionary'],
-  exempt: ['allergen_exempt', 'eu_allergen_exemptions'],
-  unspecified: ['allergen_unspecified', 'app_checked'],
-  gluten_free_oats: ['gluten_free_oats', 'coeliac_uk_oats'],
-};
 
 function allergenReason({ subjects, category }: Findings, allergen: string): Reason | undefined {
   const finding = subjects.get(allergen);
   if (!finding) return undefined;
-  const [rule, source] = ALLERGEN_RULES[finding.presence];
+  const { rule, source } = ALLERGEN_RULES[finding.presence];
   return reasonOf(
     rule,
     allergen,

@@ -3,7 +3,7 @@ import { categoryOf, type Category, type KnownProduct, type PhotographedLabel, t
 import { familiesOf } from '../vocabulary';
 import { alcoholInRecord, alcoholInText, mayBeDrink } from './alcohol';
 import { findingOf, strongerOf } from './findings';
-import { areGlutenFree } from './oats';
+import { glutenFreeOats } from './oats';
 import type { Finding, Findings, Origin } from './types';
 
 type Subjects = Map<string, Finding>;
@@ -17,6 +17,8 @@ function subjectsIn(readings: Findings['readings'], taggedGlutenFree: boolean): 
   const subjects: Subjects = new Map();
   for (const { origin, reading } of readings) {
     const isText = origin === 'record' || origin === 'label';
+    const safeOats = glutenFreeOats(reading);
+
     for (const mention of reading.mentions) {
       const finding = findingOf(mention, origin);
       // In a tag, "nuts" is the database's word for tree nuts, and "E322" is lecithin whose source the text gives.
@@ -27,7 +29,7 @@ function subjectsIn(readings: Findings['readings'], taggedGlutenFree: boolean): 
         note(
           subjects,
           'gluten',
-          isText && (taggedGlutenFree || areGlutenFree(mention, reading))
+          isText && (taggedGlutenFree || safeOats.has(mention))
             ? { ...finding, presence: 'gluten_free_oats' }
             : finding,
         );

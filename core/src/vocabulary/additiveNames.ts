@@ -325,7 +325,7 @@ export const ADDITIVE_NAMES: Record<string, Subject> = Object.fromEntries(
 
 /** After one of these, a bare number is an additive's: "colour (102)", "chất điều vị (621)". */
 export const ADDITIVE_ROLE_WORDS = `
-  colour color colouring coloring preservative emulsifier stabiliser stabilizer thickener antioxidant sweetener
+  ins sin colour color colouring coloring preservative emulsifier stabiliser stabilizer thickener antioxidant sweetener
   acid acidulant regulator enhancer agent humectant gum salts improver conditioner
   colorant conservateur émulsifiant stabilisant épaississant antioxydant édulcorant acidifiant
   farbstoff konservierungsstoff emulgator colorante conservador conservante emulgente estabilizante edulcorante

@@ -6,10 +6,10 @@ export const CUES = {
   precaution: {
     names: {
       en: `may/might/can/could contain/include, may also contain, may content/contains, trace, facility, factory, equipment, premises, same/shared line, production line, plant/bakery/kitchen/environment/site/line that/which/where/handling, also handles/processes/uses/packs, not suitable for, unsuitable for, cross contamination/contact, cannot guarantee, can not guarantee, workshop`,
-      fr: `peut/peuvent/pourrait contenir, peut également/aussi contenir, présence possible/éventuelle/fortuite, atelier, usine, établissement qui`,
+      fr: `contenir, présence possible/éventuelle/fortuite, atelier, usine, établissement qui`,
       de: `kann, können, spuren, spur, betrieb`,
-      es: `puede/pueden/podría contener, traza, instalación, instalaciones, equipo, planta/línea/fábrica que/donde, líneas que`,
-      it: `può/possono/potrebbe contenere, tracce, traccia, stabilimento`,
+      es: `contener, traza, instalación, instalaciones, equipo, planta/línea/fábrica que/donde, líneas que`,
+      it: `contenere, tracce, traccia, stabilimento`,
       vi: `có thể chứa/có/lẫn, dây chuyền, nhà máy có, dấu vết, lượng nhỏ`,
       other: `pode conter, traços, kan sporen, może zawierać`,
     },

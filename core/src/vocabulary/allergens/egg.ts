@@ -7,7 +7,7 @@ export const egg: Subject = {
     de: `ei?, eier*, eiern, eigelb*, eiklar*, eidotter, eipulver, vollei*, hühnerei, huehnerei, trockenei, flüssigei, frischei, eiweiß,  lysozym, wachtelei, baiser?, bio/freiland ei`,
     es: `huevo*~, yema, ovoalbúmina, albúmina, lisozima, merengue`,
     it: `uovo*, uova*, tuorlo, tuorli, albume, lisozima, ovoprodotti, meringa, meringhe`,
-    vi: `trứng, lòng đỏ, hột gà/vịt, trứng gà/vịt/cút/muối`,
+    vi: `trứng, lòng đỏ, hột gà/vịt, trứng gà/vịt/cút/muối, bột/trắng trứng`,
     inci: `ovum, luteum ovi`,
     other: `ovo, eieren, eigeel, scharrelei*, kippenei*, jaja, jaj, jajka, jajeczn*, telur, ägg, яйц*, яичн*`,
   },

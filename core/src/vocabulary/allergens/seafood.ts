@@ -8,7 +8,7 @@ export const seafood: Subject = {
     de: `krebs*, krustentier, schalentier, weichtier, meeresfrüchte, garnele, krabbe*, hummer, muschel*, auster?, austern, tintenfisch, kalmar, krake, oktopus, weinbergschnecke, languste, kaisergranat`,
     es: `crustáceo, molusco, marisco, gamba, gambón, camarón, camarones, cigala, cangrejo, centollo, nécora, langosta, bogavante, mejillón, mejillones, almeja, berberecho, ostra, ostión, ostiones, vieira, zamburiña, navaja, calamares, chipirón, chipirones, pota?, potón, sepia, jibia, pulpo, caracol, caracoles, carabinero, buey de mar, cefalópodo, volandeira`,
     it: `crostacei, crostaceo, molluschi, mollusco, frutti di mare, gambero, gamberi, gamberetto, gamberetti, gamberoni, mazzancolle, granchio, aragosta, astice, cozza, cozze, vongola, vongole, ostrica, ostriche, capesante, calamaro, totano, totani, seppia, seppie, polpo, moscardini, lumache, mitili, scampo`,
-    vi: `hải sản, giáp xác, nhuyễn thể, thân mềm, tôm, tép!, cua, ghẹ, mực, bạch tuộc, nghêu, ngao, sò!, ốc!, hàu!, hến!, vẹm!, bào ngư, dầu/sốt hào, mắm ruốc/tép, sò điệp/huyết, ruốc khô/biển`,
+    vi: `hải sản, giáp xác, nhuyễn thể, thân mềm, tôm, tép!, cua, ghẹ, mực, bạch tuộc, nghêu, ngao, sò!, ốc!, hàu!, hến!, vẹm!, bào ngư, dầu/sốt hào, mắm ruốc/tép, sò điệp/huyết, ruốc khô/biển, tôm khô/tươi/sú, bột/mắm tôm, mực ống/khô`,
     inci: `chitin, chitosan, ostrea, mytilus, helix aspersa`,
     other: `camarão, schaaldieren, weekdieren, garnalen, skorupiaki, mięczaki, krewetki`,
   },

@@ -25,7 +25,7 @@ export const soy: Subject = {
     it: `lecitine`,
   },
   lookalikes: {
-    en: `sunflower/rapeseed/canola/egg/yolk lecithin, lecithin/e322 ( sunflower/rapeseed/canola/egg, lecithin/e322 ( from sunflower/rapeseed, lecithin/e322 from sunflower/rapeseed, sunflower ) lecithin`,
+    en: `sunflower/rapeseed/canola/egg/yolk lecithin/lecithine, lecithin/e322 ( sunflower/rapeseed/canola/egg, lecithin/e322 ( from sunflower/rapeseed, lecithin/e322 from sunflower/rapeseed, sunflower ) lecithin`,
     fr: `lécithine/e322 de/( tournesol/colza, lécithine ( de tournesol/colza`,
     de: `sonnenblumen/raps lecithin/lecithine/lezithin, lecithin/lecithine ( sonnenblume/sonnenblumen/raps`,
     es: `lecitina/e322 de/( girasol/colza, lecitina ( de girasol`,

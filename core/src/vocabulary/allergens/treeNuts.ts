@@ -8,9 +8,9 @@ export const treeNuts: Subject = {
     de: `nuss*, nüsse*, nuesse, schalenfrüchte, schalenfrucht, schalenfruechte, schalenobst, mandel*, haselnuss, haselnüsse, walnuss, walnüsse, baumnuss, baumnüsse, paranuss, paranüsse, pekannuss, kaschu*, pistazie, pinienkern, nougatcreme, nugat`,
     es: `nuez, nueces, fruto seco, fruto de/con cáscara, fruta de/con cáscara, almendra, avellana, anacardo, marañón, merey, castaña de cajú/pará, pacana, pecana, pistacho, piñón, piñones, mazapán`,
     it: `noce, noci, frutta a/con/in guscio, frutta secca, frutti a guscio, mandorla, mandorle, nocciola, nocciole, anacardi, pistacchio, pistacchi, pinoli, pinolo, marzapane, gianduia`,
-    vi: `hạnh nhân, hạt/nhân điều, điều rang, óc chó, hạt phỉ, dẻ cười, mắc ca, macca, hồ đào, hạt thông, hạt cây, quả hạch, các loại hạt`,
+    vi: `hạnh nhân, hạt/nhân điều, điều rang, óc chó, hạt phỉ, dẻ cười, mắc ca, macca, hồ đào, hạt thông, hạt cây, quả hạch, các loại hạt, hại điều`,
     inci: `amygdalus, prunus dulcis, almondamide, corylus, juglans, anacardium, bertholletia, carya illinoensis/illinoinensis, pistacia vera, macadamiate, pinus pinea/koraiensis/sibirica kernel/seed`,
-    other: `amêndoa, avelã, nozes, castanha de/do caju/pará/brasil, noten, hazelnoot, hazelnoten, amandel*, walnoot, walnoten, migdał*, laskowe, laskowych, orzechy, orzechów`,
+    other: `amêndoa, avelã, nozes, castanha de/do caju/pará, noten, hazelnoot, hazelnoten, amandel*, walnoot, walnoten, migdał*, laskowe, laskowych, orzechy, orzechów`,
   },
   unspecified: { en: `praline, nougat`, es: `turrón`, it: `torrone, amaretto` },
   lookalikes: {

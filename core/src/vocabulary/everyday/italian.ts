@@ -1,21 +1,26 @@
 export const italian = {
   ingredients: `
-    aceto acqua agrumi albicocca alloro amido arancia aromi bacche barbabietola basilico bevanda brodo burrata
-    caglio capperi carciofi carni carota carote carrube castagne castagno cavolo cereali ciliegie citrati crusca
-    destrosio digliceridi erbe estratti estratto fagioli farcitura farina fecola fermenti ferro fiocchi foglie
-    fruttosio germe glucosio gomma granella grassi grasso lamponi limone liquirizia massa melanzane millefiori
-    mirtilli mosto oli olio origano ortaggi passata patate pepe peperoncino peperoni petto polpa polvere porcini
-    porro prezzemolo rosmarino sale salvia sciroppo semi solfato spezie spinaci succo tacchino tiglio vaniglia
-    vanillina verdure zinco zucca zuccheri zucchero zucchine`,
+    aceto acqua agrumi albicocca albicocche alloro amido anice arance arancia aromi bacche barbabietola basilico
+    bevanda brodo burrata caglio canna capperi carciofi carni carota carote carrube castagne castagno cavolo cereali
+    ciliegie cipollina citrati crusca destrosio digliceridi erba erbe estratti estratto fagioli farcitura farina
+    fecola fermenti ferro fichi filetti filetto finocchio fiocchi foglia foglie fruttosio germe glucosio gomma
+    granella grassi grasso lamponi legumi limone lino liquirizia maggiorana massa melanzane menta mieli miglio
+    millefiori mirtilli mirtillo mosto oli olio origano ortaggi passata patate pepe peperoncino peperoni petto polpa
+    polvere porcini porri porro prezzemolo prugne purea rosmarino sale sali salvia sambuco scalogno sciroppo scorza
+    scorze semi solfato spezie spinaci succo tacchino tartufo tiglio timo uvetta vaniglia vanillina verdure zenzero
+    zinco zucca zuccheri zucchero zucchine`,
   others: `
-    acidi acidificante acidità addensante addensanti additivi agenti agricoltura alla altra animale antiossidante
-    antiossidanti aperto asciutto atmosfera bianco biologica biologici biologico calore che codice coloranti
-    concentrato confezionato conservanti conservare conservazione consumare consumarsi correttore cotto cottura cui
-    da dal dalla degli dei dell della delle di disidratato dolce dop emulsionanti essiccato extravergine fatte
-    fondente fonti fresche fresco frigorifero gelificante giorni gli grassa gusto igp il integrale intero italia
-    italiano latta lattici lievitanti lotto luce luogo magro mani marino materia miscela modificato naturale
-    naturali nel nella nero nutrizionali origine paese parzialmente pastorizzato per pezzi più preferibilmente
-    preparato preparazione prima prodotti prodotto proporzione protettiva qualità questo riparo ripieno rosso
-    sapidità saturi scremato secco sostanze stabilizzante sua sul suo temperatura tenero tipo tostate un uno valori
-    variabile vegetale vegetali vergine vivi`,
+    acidi acidificante acidità addensante addensanti additivi agenti aggiunta agricoltura alimento alla alle allo
+    altra altri ambiente anche animale antiossidante antiossidanti aperto apertura asciutto atmosfera bambini bianco
+    biologica biologici biologico calore categoria che circa codice coloranti concentrato confezionato confezione
+    conservanti conservare conservazione consumare consumarsi contenuto correttore cotto cottura cui da dal dalla
+    degli dei dell della delle dello di direttamente disidratato dolce dop dopo emulsionanti entro esaltatore essere
+    essiccato extravergine fatte finito fondente fonte fonti fresche fresco frigorifero gelificante giorni gli
+    grassa grezzo gusto igp il informazioni integra integrale intero invertito italia italiana italiano latta
+    lattici lievitante lievitanti lontano lotto luce luogo macinato magro mani marino materia mediante mesi minimo
+    minuti miscela modificato naturale naturali nel nella nero nostra nutrizionali ogni originari origine ottenuto
+    paese parzialmente pastorizzato per peso pezzi più possono preferibilmente preparato preparazione prima prodotti
+    prodotto proporzione protettiva può puro qualità questo riparo ripieno rosso sapidità saturi scremato secchi
+    secco sono sostanze sotto stabilizzante sua sul suo superiore temperatura tempo tenero tipo tostate un uno uso
+    valori variabile vedere vegetale vegetali verdi vergine via vivi`,
 };

@@ -1,29 +1,32 @@
 export const spanish = {
   ingredients: `
-    abeja aceite aceituna achicoria agua albahaca alga algarrobo almidón alubia arándano ave azúcar azúcares ácido
-    álcali biotina caballo calabacín calabaza calcio caldo caña caramelo carne caroteno celulosa cereales cereza
-    chile chispa ciruela clavo cobertura cobre col comino condimento copos crema cuajo cultivo dextrosa diglicéridos
-    enzima esencia especia espinaca extracto fermento fécula fibra fósforo frambuesa frijol fructosa fruta galleta
-    germen glicerina glicerol glucosa goma grasa haba harina helado hierba hierro hoja hojuela hortaliza humo
-    inulina jarabe jengibre judía jugo laca lactasa laurel limón linaza magnesio maltodextrina maltosa manteca
-    margarina masa melaza miel mijo monoglicéridos nabina naranja niacina oliva orégano óxido pan papa pardina pasa
-    patata pavo pechuga pectina pepino pera perejil pimentón pimienta pimiento pipa piridoxina poliglicerol
-    polisorbato polvo potasio proteína puerro pulpa puré quinua remolacha riboflavina riñones romero sacarosa sal
-    salvado semilla silicio sodio sopa taurina tiamina tocoferol tocoferoles tomillo uva vainilla vainillina verdura
-    vinagre vitamina yodo yuca zanahoria zumo`,
+    abeja aceite aceituna achicoria aderezo agua albahaca alcachofa alcaparra alga algarrobo almidón alubia arándano
+    ave azúcar azúcares ácido álcali biotina boniato caballo calabacín calabaza calcio caldo caña caramelo carne
+    caroteno cártamo celulosa cera cereales cereza chile chispa ciruela clavo cobertura cobre col comino condimento
+    copos crema cuajo cultivo dextrosa diglicéridos eneldo enzima esencia especia espinaca espirulina extracto
+    fermento fécula fibra fósforo frambuesa frijol fructosa fruta galleta germen glicerina glicerol glucosa goma
+    grasa grosella haba harina helado hibisco hierba hierro hinojo hoja hojuela hortaliza humo inulina jalea jarabe
+    jengibre judía jugo laca lactasa laurel limón linaza lino magnesio maltodextrina maltosa mandioca manteca
+    manzanilla margarina masa melaza menta miel mijo monoglicéridos nabina naranja niacina oleorresina oliva orégano
+    óxido pan papa pardina pasa patata pavo pechuga pectina pepino pera perejil pimentón pimienta pimiento pipa
+    piridoxina planta poliglicerol polisorbato polvo potasio proteína puerro pulpa puré quinua raíz rábano remolacha
+    riboflavina riñones romero sacarosa sal salvado sazonador semilla silicio sodio sopa taurina tiamina tocoferol
+    tocoferoles tomillo uva vainilla vainillina verdura vinagre vitamina yodo yuca zanahoria zumo`,
   others: `
-    acidez acidulante aditivo agente agregado agricultura ahumado aislado al alimento alta alto amargo anhidra antes
-    antiaglomerante antioxidante añadido añadidos aromatizante aromática azul árbol bajo basado bebida blanca blanco
-    bonita cada caducidad carbonatada cálcico clara cocido colorante comestible como completo con concentrado
-    condensada conservador conservante conservar consumir contenido corrector cuales de del derivado descremada
-    deshidratada deshidratado desnatada después dorado dulce ecológica ecológico edulcorante el elaborado emulgente
+    abierto acidez acidulante aditivo agente agregado agricultura ahumado aislado al alimento alta alto amargo
+    amarilla ambiente anhidra antes antiaglomerante antioxidante añadida añadido añadidos aromatizante aromática
+    azul árbol bajo basado bebida blanca blanco bonita cada caducidad cantidad carbonatada cálcico clara cocido
+    colorante comestible como completo con concentrado condensada confitado conservador conservante conservar
+    consumir consumo contenido corrector cuales cubierta de del derivado descremada deshidratada deshidratado
+    desnatada después dorado dulce durante ecológica ecológico edulcorante efecto el elaborado emulgente
     emulsificante emulsionante en endulzante enriquecida entera entero envasado espesante esta estabilizador
-    estabilizante este etílico fecha ferroso fortificada fólico fraccionado fresca fresco gasificante gelificante
-    graso hacer hecho hidrogenado hidrolizada hornear hueso humectante idéntico inflado integral invertido la las
-    leudante los lote lugar madre mantener mar marina mascabado más mezcla modificada modificado molida molido negra
-    negro neto nuevo nutricional orgánico origen oscuro otras otros para pasteurizada pasteurizado picante por
-    porción potenciador preferentemente preparado procedente procesa procesada procesado producto proporción que
-    químico reconstituida reducido refinado regulador rehidratada relleno rojo sabor saborizante saturadas seco
-    según sobre sólido su sus tamaño tostado tratamiento trocitos trozo una valor vegetal vegetales verde virgen
-    yodada`,
+    estabilizante este etílico fabricado fecha ferroso fina fortificada fólico fraccionado fresca fresco fuente
+    gasificante gelificante graso hacer hasta hecho hidrogenado hidrolizada hidrolizado hornear hueso humectante
+    idéntico inflado integral invertido la las leudante los lote lugar luz madre mantener mar marina mascabado más
+    mezcla mismo mínimo modificada modificado molida molido negra negro neto nuevo nutricional orgánico origen
+    oscuro otras otros para pasteurizada pasteurizado peso picante por porción potenciador preferentemente preparado
+    procedente procesa procesada procesado producto proporción puro que químico reconstituida recubrimiento reducida
+    reducido refinado regulador rehidratada rellena relleno roja rojo sabor saborizante saturadas seca seco según
+    sobre sólido su sus tamaño tostado tratamiento troceado trocitos trozo una valor vegetal vegetales verde vez
+    virgen yodada`,
 };
