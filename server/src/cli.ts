@@ -2,7 +2,6 @@ import { Command } from 'commander';
 import { SetupError } from './errors';
 import { OPERATOR_COMMANDS } from './operator/commands';
 import { importCommand } from './products/importCommand';
-import { closeOnSignal, startServer } from './start';
 
 const program = new Command('ingredient-scanner').description(
   'The Ingredient Scanner server and its operator commands. Settings come from the environment.',
@@ -12,6 +11,8 @@ program
   .command('serve', { isDefault: true })
   .description('serve the API, and the web app if there is one')
   .action(async () => {
+    // Loaded here, so that the other commands are spared the time and memory.
+    const { closeOnSignal, startServer } = await import('./start');
     const server = await startServer(process.env);
     closeOnSignal(server);
     const { mode } = server.context.config;

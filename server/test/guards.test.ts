@@ -213,7 +213,7 @@ test('a content type on a request with no body does no harm', async () => {
   await ok(shopper.delete('/me', JSON_BODY));
 });
 
-test('requests that race the deletion of their account are refused, and none fails', async () => {
+test('requests that race the deletion of their account are refused, and none fails', { repeats: 7 }, async () => {
   const shopper = await server.signIn();
   const writes = () => [
     shopper.post('/sandbox-store/purchases', { offerId: 'premium-yearly' }),

@@ -25,6 +25,18 @@ export const accountGone = (): ApiError => new ApiError('unauthenticated');
 export const readUser = (db: Db, userId: string): Promise<UserRow> =>
   db.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirstOrThrow(accountGone);
 
+/**
+ * Makes the account's other writes wait for this transaction, without taking a revision. Whatever writes several of
+ * an account's rows locks the account first, or on PostgreSQL it can deadlock with the account's deletion.
+ */
+export async function lockAccount(transaction: Db, userId: string): Promise<void> {
+  await transaction
+    .updateTable('users')
+    .set((column) => ({ revision: column.ref('revision') }))
+    .where('id', '=', userId)
+    .execute();
+}
+
 interface SignUp {
   email: string;
   locale: Language;

@@ -1,3 +1,4 @@
+import { lockAccount } from '../account/users';
 import type { Db } from './tables';
 
 interface LimiterOptions {
@@ -28,6 +29,7 @@ export function createLimiter(db: Db, { name, limit, windowMs }: LimiterOptions)
   /** Lets `change` edit the end times of the uses that still count, with the row locked. */
   const withUses = <Result>({ userId, subject = userId ?? '' }: Spender, change: (uses: number[]) => Result) =>
     db.transaction().execute(async (transaction) => {
+      if (userId) await lockAccount(transaction, userId);
       const now = Date.now();
       const expires_at = new Date(now + windowMs).toISOString();
       const row = await transaction

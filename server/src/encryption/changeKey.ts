@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { lockAccount } from '../account/users';
 import type { Storage } from '../context';
 import { anyTables, listOwnedTables, type AnyRow } from '../database/schemaWalk';
 import type { SealedColumn } from './sealer';
@@ -15,22 +16,19 @@ async function resealColumn({ db, sealer }: Storage, table: string, column: Seal
     .execute()) as AnyRow[];
 
   for (let start = 0; start < rows.length; start += BATCH_SIZE) {
-    await anyTables(db)
-      .transaction()
-      .execute(async (transaction) => {
-        // The account is locked first, as in every other write, so that the two cannot deadlock.
-        await transaction.updateTable('users').set({ id: userId }).where('id', '=', userId).execute();
-        for (const row of rows.slice(start, start + BATCH_SIZE)) {
-          await transaction
-            .updateTable(table)
-            .set(column, sealer.seal(row, column, sealer.open(row, column)))
-            .where('user_id', '=', userId)
-            .where('id', '=', row.id)
-            // A value that was rewritten or erased meanwhile is left as it is.
-            .where(sql.ref(column), '=', row[column])
-            .execute();
-        }
-      });
+    await db.transaction().execute(async (transaction) => {
+      await lockAccount(transaction, userId);
+      for (const row of rows.slice(start, start + BATCH_SIZE)) {
+        await anyTables(transaction)
+          .updateTable(table)
+          .set(column, sealer.seal(row, column, sealer.open(row, column)))
+          .where('user_id', '=', userId)
+          .where('id', '=', row.id)
+          // A value that was rewritten or erased meanwhile is left as it is.
+          .where(sql.ref(column), '=', row[column])
+          .execute();
+      }
+    });
   }
   return rows.length;
 }
