@@ -18,12 +18,14 @@ export const isAdditiveCode = (subject: string): boolean => /^e\d{3,4}[a-h]?$/.t
 export function unifyAdditiveNumbers(tokens: Token[]): Token[] {
   const unified: Token[] = [];
   let afterRole = false;
+  let listsAdditives = false;
 
   tokens.forEach((token, index) => {
     const number = !token.word && token.spelling.length > 2 ? NUMBER.exec(token.spelling) : null;
     if (!number) {
       const closesSubtype = token.key === ')' && /^i+$/.test(tokens[index - 1]?.key ?? '');
       afterRole = roles().has(token.key) || (afterRole && (LIST_WORDS.has(token.key) || closesSubtype));
+      listsAdditives ||= afterRole;
       unified.push(token);
       return;
     }
@@ -32,7 +34,9 @@ export function unifyAdditiveNumbers(tokens: Token[]): Token[] {
     const previous = unified.at(-1);
     const isAmount = !prefix && (letter === 'g' || UNITS.has(tokens[index + 1]?.key ?? ''));
     const prefixApart = !prefix && !isAmount && (previous?.key === 'e' || previous?.key === 'ins');
-    if (!prefix && !prefixApart && (isAmount || !afterRole)) {
+    // The name may stand between the role and the number: "stabiliser (potassium alginate (402))".
+    const isBracketed = listsAdditives && previous?.key === '(' && /^[()]$/.test(tokens[index + 1]?.key ?? '');
+    if (!prefix && !prefixApart && (isAmount || !(afterRole || isBracketed))) {
       unified.push(token);
       return;
     }

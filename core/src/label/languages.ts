@@ -31,3 +31,16 @@ export function couldBeWrittenAs(printed: string, term: string): boolean {
 }
 
 export const hasAccents = (token: Token): boolean => token.written.toLowerCase() !== token.spelling;
+
+const LONGEST_SYLLABLE = 5;
+const VIETNAMESE_LETTER = /[ăđơư\u1ea0-\u1ef9]/i;
+
+const looksVietnamese = (token?: Token) =>
+  token !== undefined && (token.word?.language === 'vi' || VIETNAMESE_LETTER.test(token.written.normalize('NFC')));
+
+/** Among Vietnamese words, "lát" is not a misread "lait", nor "thôn" the French for tuna. */
+export function isVietnameseSyllable(tokens: readonly Token[], index: number): boolean {
+  const token = tokens[index];
+  if (!token || token.spelling.length > LONGEST_SYLLABLE || !(token.repair || hasAccents(token))) return false;
+  return [tokens[index - 1], token, tokens[index + 1]].some(looksVietnamese);
+}

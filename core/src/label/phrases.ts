@@ -1,6 +1,6 @@
 import type { Category } from '../model';
 import type { TermLanguage } from '../vocabulary';
-import { couldBeWrittenAs, hasAccents, isWrittenAs } from './languages';
+import { couldBeWrittenAs, hasAccents, isVietnameseSyllable, isWrittenAs } from './languages';
 import { lexicon, type Entry, type PhraseNode, type Sense } from './lexicon';
 import type { Token } from './tokens';
 
@@ -57,6 +57,13 @@ function senseAt(entry: Entry, from: number, to: number, label: Label): Sense | 
   if (entry.sense === 'foodNames' && label.category !== 'food') return undefined;
   if (entry.sense === 'implied') return standsUnexplained(label.tokens, from, to) ? 'unspecified' : undefined;
   const token = label.tokens[from];
+  if (
+    to - from === 1 &&
+    entry.language !== 'vi' &&
+    label.languages.has('vi') &&
+    isVietnameseSyllable(label.tokens, from)
+  )
+    return undefined;
   if (token?.repair === 'guess' && to - from === 1 && !isLikelyGuess(entry, token, label)) return undefined;
   if (!token || (entry.needs === 'nothing' && entry.language !== 'vi')) return entry.sense;
   if (to - from === 1) return senseOfAmbiguous(entry, token, from, label);

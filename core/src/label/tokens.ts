@@ -25,6 +25,7 @@ const NUMBER = String.raw`\d+(?:[.,]\d{1,2})?(?![\d${LETTER}])`;
 // A photo turns "l" and "i" into "|" and "!".
 const WORD = String.raw`[\d${LETTER}]+(?:[|!][${LETTER}]+)*`;
 const MARK = String.raw`[,;.:()[\]{}&%!?/+|•·●…–—，、。]|-(?<=[\s%)]-)`;
+// eslint-disable-next-line no-misleading-character-class -- a combining accent is part of its word
 const TOKEN = new RegExp(`(${NUMBER})|(${WORD})|${MARK}`, 'g');
 
 /** The marks that mean the same to the reader, by their key. Any other mark is a `SEPARATOR`. */

@@ -48,12 +48,14 @@ const NAMES: Record<string, Terms> = {
     de: `ammoniak zuckerkulör`,
     es: `caramelo amónico/iii, caramelo clase iii`,
     it: `caramello ammoniacale`,
+    vi: `caramen/caramel nhóm iii`,
   },
   e150d: {
     en: `sulphite/sulfite ammonia caramel, caramel iv, caramel class iv`,
     fr: `caramel au sulfite d'ammonium`,
     de: `ammoniumsulfit/ammonsulfit zuckerkulör`,
     es: `caramelo de sulfito amónico, caramelo iv, caramelo clase iv`,
+    vi: `caramen/caramel nhóm iv`,
   },
   e155: { en: `brown ht`, fr: `brun ht`, de: `braun ht`, es: `marrón ht` },
   e160b: { en: `annatto`, fr: `rocou`, es: `achiote` },
@@ -259,6 +261,7 @@ const NAMES: Record<string, Terms> = {
     de: `kaliumcarbonat`,
     es: `carbonato de potasio, carbonato potásico`,
     it: `carbonato di potassio`,
+    vi: `kali carbonat/cacbonat`,
   },
   e508: {
     en: `potassium chloride`,

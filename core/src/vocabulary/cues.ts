@@ -67,7 +67,7 @@ export const CUES = {
       de: `frei von, enthält kein/keine`,
       es: `no contiene, libre/exento de`,
       it: `non contiene, privo/priva di`,
-      vi: `không chứa/có`,
+      vi: `không chứa/có, sản phẩm không chứa/có, sản phẩm này không chứa/có`,
     },
   },
   /** No denial counts in the rest of the sentence. */

@@ -39,6 +39,9 @@ const KINDS: Record<string, [text: string, allergens: string][]> = {
     ['Thanh phan: bot mi, sua, tom, muoi', 'gluten milk seafood'],
     ['Đường, mẻ, muối', '?sesame'],
     ['Đậu nành, nước', 'soy'],
+    ['Gạo, muối. Sản phẩm không chứa gluten, sữa và trứng.', ''],
+    ['Thit bo, muoi, duong, bo sung sat', ''],
+    ['Khoai tây cắt lát, muối. Sản xuất tại thôn Đông, đóng nút chai.', ''],
     ['Sugar, salt, ca. 5% rice', ''],
   ],
   denials: [
@@ -91,6 +94,7 @@ test('reads INCI names, and a cream is not dairy', () => {
 test.each([
   ['Sugar, E102, E 110, e-129, INS 621, E322i, E150d', 'e102 e110 e129 e621 e322 e150d'],
   ['Sugar, colours (102, 124), chất bảo quản (211)', 'e102 e124 e211'],
+  ['Sugar, stabiliser (potassium alginate (402))', 'e402'],
   ['Sugar, tartrazine, FD&C Red No. 40', 'e102 e129'],
   ['Amaranth, sugar 102 g, batch 211, vitamin E 400 IU', ''],
 ])('finds the additives of %j', (text, codes) => {

@@ -18,7 +18,7 @@ export const egg: Subject = {
     de: `milch/molke/molken/soja/erbsen/weizen/dinkel/reis/pflanzen/kartoffel/lupinen/mais/raps/hafer/sonnenblumen/ackerbohnen/bohnen/hanf/fleisch/fisch/tierisches/pflanzliches/pflanzlichem/schweine/rinder/bindegewebe eiweiß, eiweiß :, eierschwamm, meier, feier, eiweiß angereichert/quelle/gehalt/reich, kreiert, rind/blut eiweiß`,
     es: `yema de espárrago`,
     it: `uova di pesce/lompo/salmone, nuovo, nuova`,
-    vi: `trung quốc/bình/tâm/tính/ương, tiệt/thanh/khử/côn/vô trùng, tập/miền trung, trứng cá`,
+    vi: `trung quốc/bình/tâm/tính/ương, tiệt/thanh/khử/côn/vô trùng, tập/miền trung, trứng cá, đặc trưng, xã/thôn/phường/quang trung`,
     inci: `salmo/piscum ovum`,
   },
   groupNames: { en: `egg`, fr: `oeuf`, vi: `trứng, trứng gà` },

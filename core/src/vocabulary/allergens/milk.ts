@@ -23,7 +23,7 @@ butter bean/lettuce/squash, butternut, butterfly, butterhead, buttercup, milk th
     de: `kokos/kokosnuss/soja/hafer/mandel/reis milch/sahne/joghurt/creme, kakao/shea/erdnuss/mandel butter, kakaobutter, milchsäure, milchsauer, milchsaeure, milch säure, leberkäse, fleischkäse, rahmen, butterpilz, butternuss, milchsäuerung, milch säuerung, kokos butter, butter bohne/pilz/nuss`,
     es: `leche de coco/soja/soya/almendra/arroz/avena, mantequilla de cacao/maní/cacahuete/cacahuate/almendra, nata de coco, dientes de leche`,
     it: `latte di cocco/soia/mandorla/mandorle/riso/avena, burro di/d cacao/arachidi/karité/mandorle/cocco, burro cacao, latte detergente/corpo, burro di mango`,
-    vi: `sữa dừa/gạo/hạt/tắm, sữa đậu nành, sữa hạnh nhân, sữa yến mạch, sữa ong chúa, sữa rửa mặt, vú sữa, bơ ca cao, bơ cacao/lạc, bơ đậu phộng, bơ thực vật, bơ hạt mỡ, quả/trái bơ, kem dừa, bột sữa dừa/gạo, bột sữa đậu nành`,
+    vi: `sữa dừa/gạo/hạt/tắm, sữa đậu nành, sữa hạnh nhân, sữa yến mạch, sữa ong chúa, sữa rửa mặt, vú sữa, bơ ca cao, bơ cacao/lạc, bơ đậu phộng, bơ thực vật, bơ hạt mỡ, quả/trái bơ, kem dừa, bột sữa dừa/gạo, bột sữa đậu nành, bổ sung/dưỡng, thịt/mỡ/xương/gân/vị/khô bò, công/tuyên bố`,
     inci: `lac resin/dye, gum lac`,
     other: `leite de coco, manteiga de cacau, melkzuur, kokosmelk, mlekowy, mlekowego, cacaoboter`,
   },

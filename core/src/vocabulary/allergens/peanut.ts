@@ -15,7 +15,7 @@ export const peanut: Subject = {
   lookalikes: {
     it: `più/le mani`,
     en: `tree/brazil/cashew/pine/pecan/macadamia/pistachio/hazel/almond/walnut/tiger/shea/kola/cola/coco/pili/hickory/betel nut, grape nut, nut meg`,
-    vi: `liên/lục lạc`,
+    vi: `liên/lục lạc, xã/thôn/phường/huyện lạc`,
     inci: `arachidyl, arachidic, arachidonic, arachidate, arachideth, ) nut oil/extract/butter`,
   },
   groupNames: { en: `peanut, groundnut, nut`, fr: `arachide, cacahuète`, vi: `đậu phộng, đậu phụng, lạc` },

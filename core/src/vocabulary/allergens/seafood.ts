@@ -18,7 +18,7 @@ export const seafood: Subject = {
     fr: `moulé/moulée/moulu à la louche, moule à gâteau/cake, tourteau de`,
     de: `austernpilz, austernseitling, muschelnudel`,
     es: `seta/hongo ostra, seta de ostra, champiñón ostra`,
-    vi: `nấm sò, nấm bào ngư, rau càng cua, của`,
+    vi: `nấm sò, nấm bào ngư, rau càng cua, của, mức độ/năng, mục đích`,
   },
   groupNames: {
     en: `seafood, sea food, shellfish, shell fish, crustacean, mollusc, mollusk`,
