@@ -2,9 +2,8 @@ import type { TermLanguage } from '../vocabulary';
 
 import type { Token } from './tokens';
 
-/** Without their accents, Vietnamese syllables look like any language's scraps, so one or two prove little. */
-const ENOUGH_SYLLABLES = 3;
-const ENOUGH_SHARE = 0.2;
+/** Without their accents, Vietnamese syllables look like any language's scraps, so a few in a long text prove little. */
+const ENOUGH_SHARE = 0.07;
 
 /** The languages that a text shows, each by a word that no other language has. */
 export function languagesOf(tokens: readonly Token[]): Set<TermLanguage> {
@@ -12,10 +11,10 @@ export function languagesOf(tokens: readonly Token[]): Set<TermLanguage> {
   let syllables = 0;
   for (const token of tokens) {
     const language = token.key.length > 2 && !token.repair ? token.word?.language : undefined;
-    if (language === 'vi') syllables += hasAccents(token) ? ENOUGH_SYLLABLES : 1;
+    if (language === 'vi' && !hasAccents(token)) syllables += 1;
     else if (language) languages.add(language);
   }
-  if (syllables >= ENOUGH_SYLLABLES || syllables > tokens.length * ENOUGH_SHARE) languages.add('vi');
+  if (syllables > tokens.length * ENOUGH_SHARE) languages.add('vi');
   return languages;
 }
 

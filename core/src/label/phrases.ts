@@ -28,7 +28,8 @@ function senseOfAmbiguous(entry: Entry, token: Token, from: number, label: Label
 
   const inLanguage = label.languages.has(entry.language) || label.languages.size === 0;
   if (entry.language !== 'vi') {
-    const isWholeIngredient = token.key.length > 3 && standsUnexplained(label.tokens, from, from + 1);
+    const isWholeIngredient =
+      entry.sense !== 'unspecified' && token.key.length > 3 && standsUnexplained(label.tokens, from, from + 1);
     return entry.needs === 'language' && (inLanguage || isWholeIngredient) ? entry.sense : undefined;
   }
 

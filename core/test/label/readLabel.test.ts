@@ -26,6 +26,7 @@ const KINDS: Record<string, [text: string, allergens: string][]> = {
     ['Almond milk chocolate', 'tree_nuts milk'],
     ['Olive denocciolate, grano saraceno', ''],
     ['Coffee (Brazil, Peru)', ''],
+    ['Café en grain', ''],
     ['Sunflower lecithin, lécithine de colza', ''],
   ],
   'German compounds': [

@@ -4,7 +4,7 @@ import type { Subject } from '../types';
 export const gluten: Subject = {
   names: {
     en: `gluten*, wheat*~, wholewheat, wholemeal, spelt~, kamut, khorasan, einkorn, emmer, farro, freekeh, durum, semolina, couscous, bulgur, bulghur, burghul, seitan, triticale, barley*, rye, graham flour, atta?, maida, sooji, suji, matzo, panko, breadcrumb, bread crumb, rusk, malt extract/vinegar/flour/syrup, enriched/bleached/unbleached/plain/white/bread flour, all purpose flour, self raising/rising flour, flour type`,
-    fr: `blé, froment, épeautre, engrain, orge, seigle, boulgour, boulghour, chapelure, farine blanche, farine t45/t55/t65/t80, panure`,
+    fr: `blé, froment, épeautre, engrain?, orge, seigle, boulgour, boulghour, chapelure, farine blanche, farine t45/t55/t65/t80, panure`,
     de: `weizen*~, dinkel*, gerste*, roggen*, grünkern, graupen, paniermehl, semmelbrösel, weißmehl, grahammehl`,
     es: `trigo~, espelta, cebada, centeno, cuscús, pan rallado, escanda`,
     it: `glutine, frumento, grano?, grano duro/tenero, di grano, semola, orzo, segale, pangrattato, farina tipo/00/0/bianca`,

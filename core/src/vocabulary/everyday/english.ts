@@ -46,7 +46,7 @@ export const english = {
     firming first fist flavored flavoured foaming following food for fortified fractionated france freeze french
     fresh freshly freshness fried from frozen full fully garden gelling glazing glutinous gmo gold golden good grade
     granulated grass grated greek green grilled ground grown half halves hand hard has hass have healthy heart heat
-    heavy help herbal high himalayan hot hulled humectant hydrogenated hydrolysed hydrolyzed ice identical if
+    heavy help herbal high himalayan hong hot hulled humectant hydrogenated hydrolysed hydrolyzed ice identical if
     important improver in inactive including information inhibitor instant intake interesterified into invert
     inverted iodised iodized is isolate it italian its keep kidney kosher lace lack lake large late later lean
     leavening less lid light like line liquid list live living local loin low ltd made maintain make malic man marin

@@ -15,15 +15,15 @@ export const spanish = {
   others: `
     abierto acidez acidulante aditivo agente agregado agricultura ahumado aislado al alimento alta alto amargo
     amarilla ambiente anhidra antes antiaglomerante antioxidante añadida añadido añadidos aromatizante aromática
-    azul árbol bajo basado bebida blanca blanco bonita cada caducidad cantidad carbonatada cálcico clara cocido
-    colorante comestible como completo con concentrado condensada confitado conservador conservante conservar
+    azul árbol bajo basado bebida blanca blanco bonita cada caducidad calle cantidad carbonatada cálcico clara
+    cocido colorante comestible como completo con concentrado condensada confitado conservador conservante conservar
     consumir consumo contenido corrector cuales cubierta de del derivado descremada deshidratada deshidratado
     desnatada después dorado dulce durante ecológica ecológico edulcorante efecto el elaborado emulgente
     emulsificante emulsionante en endulzante enriquecida entera entero envasado espesante esta estabilizador
     estabilizante este etílico fabricado fecha ferroso fina fortificada fólico fraccionado fresca fresco fuente
     gasificante gelificante graso hacer hasta hecho hidrogenado hidrolizada hidrolizado hornear hueso humectante
-    idéntico inflado integral invertido la las leudante los lote lugar luz madre mantener mar marina mascabado más
-    mezcla mismo mínimo modificada modificado molida molido negra negro neto nuevo nutricional orgánico origen
+    idéntico inflado integral invertido la las leudante los lote lugar luz madre malla mantener mar marina mascabado
+    más mezcla mismo mínimo modificada modificado molida molido negra negro neto nuevo nutricional orgánico origen
     oscuro otras otros para pasteurizada pasteurizado peso picante por porción potenciador preferentemente preparado
     procedente procesa procesada procesado producto proporción puro que químico reconstituida recubrimiento reducida
     reducido refinado regulador rehidratada rellena relleno roja rojo sabor saborizante saturadas seca seco según
