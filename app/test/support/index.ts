@@ -1,4 +1,5 @@
 export { ok, useServer } from '../../../server/test/support';
+export * from './contents';
 export * from './device';
 export * from './disk';
 export * from './household';

@@ -115,7 +115,9 @@ export class Simulation {
     const purchase = purchases.length > 0 ? this.pick(purchases) : undefined;
     const text = `${this.seed}-${(this.serial += 1)}`;
     const note = (...entries: Purchase[]) => entries.forEach((entry) => this.added.set(entry.id, entry));
-    const add = async () => note(await buy(device, { productKey: this.pick(SAMPLE_KEYS), note: text }));
+    const knownConflictIds = device.snapshot.consent.healthDataGranted ? [device.profiles[0]!.id] : [];
+    const add = async () =>
+      note(await buy(device, { productKey: this.pick(SAMPLE_KEYS), note: text, knownConflictIds }));
     if (!purchase) return add();
 
     const remove = () => journal.remove(purchase.id).then(() => this.deleted.add(purchase.id));
@@ -201,6 +203,7 @@ export class Simulation {
 
     const allergies: string[] = profiles[0].allergies;
     if (!this.hasWithdrawn) expect(allergies.toSorted()).toEqual([...this.allergies].sort());
+    if (!consent.healthDataGranted) expect(journal.flatMap(({ knownConflictIds }) => knownConflictIds)).toEqual([]);
     expect(allergies.filter((allergy) => this.withdrawn.has(allergy))).toEqual([]);
   }
 }

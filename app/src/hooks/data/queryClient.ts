@@ -10,12 +10,17 @@ export const queryClient = new QueryClient({
   },
 });
 
+/** Any cached answer may reveal health data, or have been worked out from it. */
+function forgetAnswers(): void {
+  queryClient.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
+  queryClient.getMutationCache().clear();
+  void queryClient.resetQueries();
+}
+
 function follow(topics: ReadonlySet<Topic>): void {
   if (topics.has('consent')) {
-    // Any cached answer may reveal health data, or have been worked out from it.
-    queryClient.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
-    queryClient.getMutationCache().clear();
-    void queryClient.resetQueries();
+    // Screens render with the new family first. Reset sooner, their queries would ask again with the old one.
+    setTimeout(forgetAnswers);
     return;
   }
   const predicate = (query: Query) => (query.meta?.topics as Topic[] | undefined)?.some((t) => topics.has(t)) ?? false;

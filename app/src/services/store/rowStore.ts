@@ -33,8 +33,11 @@ type Statement = [sql: string, params: SqlValue[]];
 
 export class DamagedStoreError extends Error {}
 
+// Large pages and a 16 MB cache cut the file calls of a first pull, which are slow in a browser.
 // `secure_delete` overwrites what a withdrawal of consent erases, and a rollback journal keeps no old pages after.
 const SET_UP = `
+  PRAGMA page_size = 16384;
+  PRAGMA cache_size = -16000;
   PRAGMA journal_mode = DELETE;
   PRAGMA synchronous = FULL;
   PRAGMA secure_delete = ON;
