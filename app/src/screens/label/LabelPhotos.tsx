@@ -1,10 +1,25 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, ScrollView, View } from 'react-native';
 import { Icon, Inline, Sheet, Touchable } from '../../components';
 import { RADIUS, SPACE, themedStyles } from '../../theme';
 
 const ENLARGED_SIDE = 900;
+
+function EnlargedPhoto({ uri }: { uri: string }) {
+  const [size, setSize] = useState({ width: 0, height: 0 });
+  useEffect(() => {
+    Image.getSize(uri, (width, height) => {
+      const scale = ENLARGED_SIDE / Math.max(width, height);
+      setSize({ width: width * scale, height: height * scale });
+    });
+  }, [uri]);
+  return (
+    <ScrollView horizontal tabIndex={0}>
+      <Image source={{ uri }} aria-hidden style={size} />
+    </ScrollView>
+  );
+}
 
 /** The photos beside their text. Pressing one opens it large enough to read the small print. */
 export function LabelPhotos({ uris }: { uris: string[] }) {
@@ -28,9 +43,7 @@ export function LabelPhotos({ uris }: { uris: string[] }) {
       ))}
       {enlarged !== undefined && (
         <Sheet title={t('photo', { number: enlarged + 1 })} onClose={() => setEnlarged(undefined)}>
-          <ScrollView horizontal tabIndex={0}>
-            <Image source={{ uri: uris[enlarged] }} resizeMode="contain" aria-hidden style={styles.enlarged} />
-          </ScrollView>
+          <EnlargedPhoto uri={uris[enlarged]!} />
         </Sheet>
       )}
     </Inline>
@@ -57,5 +70,4 @@ const useStyles = themedStyles(({ card, hairline, frost }) => ({
     borderRadius: RADIUS.pill,
     backgroundColor: frost,
   },
-  enlarged: { width: ENLARGED_SIDE, height: ENLARGED_SIDE },
 }));

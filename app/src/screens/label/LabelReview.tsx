@@ -28,6 +28,15 @@ export function LabelReview({ draft, asksCategory, asksName, onAddPhoto, onStart
 
   return (
     <>
+      {asksCategory && (
+        <Section title={t('kind')}>
+          <Controller
+            control={control}
+            name="category"
+            render={({ field }) => <CategoryPicker value={field.value} onChange={field.onChange} />}
+          />
+        </Section>
+      )}
       {draft.photos.length > 0 && <LabelPhotos uris={draft.photos} />}
       <FormField
         control={control}
@@ -41,15 +50,6 @@ export function LabelReview({ draft, asksCategory, asksName, onAddPhoto, onStart
         autoCorrect={false}
         style={styles.text}
       />
-      {asksCategory && (
-        <Section title={t('kind')}>
-          <Controller
-            control={control}
-            name="category"
-            render={({ field }) => <CategoryPicker value={field.value} onChange={field.onChange} />}
-          />
-        </Section>
-      )}
       {asksName && <FormField control={control} name="name" label={t('name')} hint={t('nameHint')} />}
       <Section title={t('addPhoto')}>
         <Inline wrap>
@@ -75,6 +75,6 @@ export function LabelReview({ draft, asksCategory, asksName, onAddPhoto, onStart
 }
 
 const styles = StyleSheet.create({
-  text: { minHeight: 180 },
+  text: { minHeight: 260 },
   half: { flexGrow: 1, paddingHorizontal: 12 },
 });
