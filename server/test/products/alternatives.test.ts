@@ -47,11 +47,24 @@ it.each([
   ['traces', { traces_tags: ['en:nuts'] }],
   ['no list', { ingredients_text: '' }],
   ['an unreadable list', { ingredients_text: 'Cukier, mleko w proszku, orzechy laskowe', allergens_tags: ['en:milk'] }],
+  ['no sugar figure to compare', { nutriments: { salt_100g: 0.1 } }],
+  ['been made for dogs', { categories_tags: ['en:dog-food', ...COCOA_SPREADS] }],
   ['no name', { product_name: '' }],
   ['left the shops', { obsolete: 'on' }],
   ['another category', { product_type: 'beauty' }],
 ])('never offers a product that has %s', async (_, fields) => {
   expect(await (await shopWith([spread(1, fields), spread(2)])).offered()).toEqual([2]);
+});
+
+it('offers a product once, however many pack sizes it has', async () => {
+  expect(await (await shopWith(spreads(3, 1, { product_name: 'Product 1' }))).offered()).toEqual([1]);
+});
+
+it('offers a food with no nutrition only if there is nothing else', async () => {
+  const { offered, stock } = await shopWith([spread(0, { ...NUTTY, nutriments: {} }), spread(1, { nutriments: {} })]);
+  expect(await offered()).toEqual([1]);
+  await stock([spread(2, { categories_tags: SPREADS })]);
+  expect(await offered()).toEqual([2]);
 });
 
 it("heeds the shopper's own photograph of an alternative", async () => {

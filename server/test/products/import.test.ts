@@ -1,9 +1,9 @@
 import { basename, dirname } from 'node:path';
 import { gzipSync } from 'node:zlib';
+import { UNKNOWN_DATE } from '@scanner/core/model';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { findProducts } from '../../src/products/catalogue';
-import { UNKNOWN_DATE } from '../../src/products/import/exportDate';
 import { importFile } from '../../src/products/import/importFile';
 import { LONGEST_LINE_BYTES } from '../../src/products/import/lines';
 import { SAMPLE_BARCODES } from '../../src/products/samples';

@@ -107,7 +107,9 @@ describe('the ingredient list', () => {
 
   it('keeps a warning of traces that the translation drops', () => {
     const warned = `${FRENCH}. Peut contenir des arachides.`;
-    expect(french({ ingredients_text: warned, ingredients_text_en: ENGLISH }).ingredientsText).toBe(warned);
+    expect(
+      french({ ingredients_text: warned, ingredients_text_en: ENGLISH, traces_tags: ['en:peanuts'] }).ingredientsText,
+    ).toBe(warned);
   });
 
   it('is one that can be read, rather than a main one that cannot', () => {

@@ -8,7 +8,7 @@ import { waitForProvider, type Provider } from '../provider';
 import { candidatesOfKind } from './candidates';
 import { countryTagOf } from './countries';
 import { kindsOf } from './kinds';
-import { allergenBits, endOfSafer } from './positions';
+import { allergenBits, endOfSafer, isDoubtfulFood } from './positions';
 
 interface Wish {
   userId: string;
@@ -29,6 +29,8 @@ interface Search extends Wish {
 const MOST_PRODUCTS_JUDGED = 120;
 const WAIT_FOR_SEARCH_MS = 3_000;
 
+const NUTRIENTS = ['sugarPer100g', 'saltPer100g'] as const;
+
 /** The allergens that are sure to be a Conflict for someone chosen. Typed ones are left to the rules. */
 function allergensOf({ family: { profiles, healthDataGranted }, memberIds }: Search): number {
   const chosen = profiles.filter(({ id }) => memberIds.includes(id));
@@ -40,6 +42,8 @@ function allergensOf({ family: { profiles, healthDataGranted }, memberIds }: Sea
 function judge(candidate: KnownProduct, { scanned, scannedLevel, family, memberIds }: Search) {
   const product = candidate.record;
   if (product?.category !== scanned.category) return [];
+  // A product must not look safer merely because its record leaves out the sugar or the salt.
+  if (NUTRIENTS.some((nutrient) => scanned[nutrient] !== undefined && product[nutrient] === undefined)) return [];
   const assessment = assess(candidate, family, memberIds);
   if (!assessment?.ingredientsRead || severity(assessment.level) >= severity(scannedLevel)) return [];
   const likeness = product.categoryTags.filter((tag) => scanned.categoryTags.includes(tag)).length;
@@ -53,6 +57,11 @@ async function searchCatalogue(context: Context, search: Search): Promise<Produc
   const quest = { scanned, country: countryTag, unwanted, seen };
   const kinds = kindsOf(scanned);
   const found: Product[] = [];
+  const doubtful: Product[] = [];
+  // One product often has several barcodes, one for each size of pack.
+  const names = new Set<string>();
+  const isNewName = ({ product: { name, brand = '' } }: { product: Product }) =>
+    names.size < names.add(`${name}\n${brand}`.toLowerCase()).size;
 
   for (const [index, kind] of kinds.entries()) {
     const allowance = (MOST_PRODUCTS_JUDGED - seen.size) / (kinds.length - index);
@@ -61,15 +70,18 @@ async function searchCatalogue(context: Context, search: Search): Promise<Produc
     for await (const keys of candidatesOfKind(context, quest, kind, allowance)) {
       if (keys.length === 0) continue;
       // The account's own photograph of a label can show a Conflict that the record does not.
-      for (const candidate of (await loadKnownProducts(context, userId, keys)).values())
-        safer.push(...judge(candidate, search));
+      const candidates = [...(await loadKnownProducts(context, userId, keys)).values()];
+      for (const judged of candidates.flatMap((candidate) => judge(candidate, search)).filter(isNewName)) {
+        if (isDoubtfulFood(judged.product)) doubtful.push(judged.product);
+        else safer.push(judged);
+      }
       if (isEnough()) break;
     }
     safer.sort((a, b) => a.risk - b.risk || b.likeness - a.likeness || a.unknowns - b.unknowns);
     found.push(...safer.map(({ product }) => product));
     if (found.length >= LIMITS.alternatives) break;
   }
-  return found.slice(0, LIMITS.alternatives);
+  return (found.length > 0 ? found : doubtful).slice(0, LIMITS.alternatives);
 }
 
 /**

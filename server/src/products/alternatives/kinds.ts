@@ -56,12 +56,16 @@ const TOO_BROAD_ENDING = /^en:(?!baby).*-(foods|facts)$/;
 /** A tag goes into a search, where these characters would be operators. */
 const SEARCHABLE = /^[a-z]{2}:[^,|]{1,100}$/;
 
+/** Such things do get filed among the foods, and a dog biscuit is no alternative to a biscuit. */
+const NOT_FOR_PEOPLE = /^en:(non-food-products|(.*-)?(pet|cat|dog)-foods?|open-(pet-food|beauty|products)-facts)$/;
+
 const MOST_KINDS = 6;
 
 const isKind = (tag: string) => !TOO_BROAD.has(tag) && !TOO_BROAD_ENDING.test(tag) && SEARCHABLE.test(tag);
 
 /** The categories in which a product's alternatives lie, closest first. */
-export function kindsOf({ categoryTags }: Product): string[] {
+export function kindsOf({ category, categoryTags }: Product): string[] {
+  if (category === 'food' && categoryTags.some((tag) => NOT_FOR_PEOPLE.test(tag))) return [];
   const kinds = categoryTags.filter(isKind).reverse();
   // A tag in another language is outside the provider's tree, so its place in the list says nothing of how close it is.
   const known = kinds.filter((tag) => tag.startsWith('en:'));

@@ -1,4 +1,4 @@
-import { ALLERGENS, type Allergen, type Level } from '@scanner/core/model';
+import { ALLERGENS, type Allergen, type Level, type Product } from '@scanner/core/model';
 import { LIMIT_LIST, NUTRIENT_LIMITS, type Findings } from '@scanner/core/verdict';
 import { findingsOf } from '../findings';
 import type { CatalogueRecord } from '../mapping/mapRecord';
@@ -16,29 +16,41 @@ const SECTION_SIZE = 16;
 export const allergenBits = (isIn: (allergen: Allergen) => boolean): number =>
   ALLERGENS.reduce((bits, allergen, index) => (isIn(allergen) ? bits | (1 << index) : bits), 0);
 
-/** 0 if it worries nobody, and 1 if it worries some or its nutrition is unknown. */
-function worryOf(findings: Findings): number {
-  const additives = LIMIT_LIST.filter(({ family }) => findings.subjects.has(family));
+/** A food with no nutrition at all is often no food: shaving foam has been filed among the chocolate spreads. */
+export const isDoubtfulFood = ({ category, sugarPer100g, saltPer100g }: Product): boolean =>
+  category === 'food' && sugarPer100g === undefined && saltPer100g === undefined;
+
+/** 0 if its sugar and salt worry nobody, and 1 if they worry some or one is unknown. */
+function nutrientWorryOf(product: Product): number {
+  const grams = { sugar: product.sugarPer100g, salt: product.saltPer100g };
   const isOver = (limit: 'general' | 'stricter', unknown: number) =>
-    NUTRIENT_LIMITS.some((limits) => (findings[limits.nutrient] ?? unknown) > limits[limit]);
-  if (isOver('general', 0) || additives.some(({ limitedFor }) => limitedFor === 'everyone')) return WORRIES_EVERYONE;
-  return isOver('stricter', Infinity) || additives.length > 0 ? 1 : 0;
+    NUTRIENT_LIMITS.some((limits) => (grams[limits.nutrient] ?? unknown) > limits[limit]);
+  if (isOver('general', 0) || isDoubtfulFood(product)) return WORRIES_EVERYONE;
+  return isOver('stricter', Infinity) ? 1 : 0;
+}
+
+function additiveWorryOf({ category, subjects }: Findings): number {
+  const limited = category === 'food' ? LIMIT_LIST.filter(({ family }) => subjects.has(family)) : [];
+  return limited.some(({ limitedFor }) => limitedFor === 'everyone') ? WORRIES_EVERYONE : Math.min(1, limited.length);
 }
 
 /** Undefined for a product that can be nobody's alternative. */
 export function positionOf({ product, scans = 0 }: CatalogueRecord): number | undefined {
   if (product.obsolete || !product.name || !product.ingredientsText) return undefined;
-  // Reading every list would make an import half as slow again. So tags that name an allergen are taken at their word,
-  // but a record that names none is read: it would go to the front of the shelf, where every family looks first.
-  const namesAllergens = product.allergenTags.length + product.traceTags.length > 0;
-  const findings = findingsOf(namesAllergens ? { ...product, ingredientsText: '' } : product);
-  if (!namesAllergens && !findings.ingredientsRead) return undefined;
+  // Reading every list would slow an import by half. So the tags are taken at their word, unless they would put the
+  // product at the front of the shelf, where every family looks first.
+  const nutrientWorry = nutrientWorryOf(product);
+  const looksSafe = nutrientWorry < WORRIES_EVERYONE && product.allergenTags.length + product.traceTags.length === 0;
+  const findings = findingsOf({ ...product, ingredientsText: looksSafe ? product.ingredientsText : '' });
+  if (looksSafe && !findings.ingredientsRead) return undefined;
+
+  const worry = Math.max(nutrientWorry, additiveWorryOf(findings));
   const allergens = allergenBits((allergen) => {
     const presence = findings.subjects.get(allergen)?.presence;
     return presence === 'contains' || presence === 'traces';
   });
   const fame = Math.min(SECTION_SIZE - 1, Math.floor(Math.log2(Math.max(0, scans) + 1)));
-  return (worryOf(findings) * ALLERGEN_SETS + allergens) * SECTION_SIZE + (SECTION_SIZE - 1 - fame);
+  return (worry * ALLERGEN_SETS + allergens) * SECTION_SIZE + (SECTION_SIZE - 1 - fame);
 }
 
 const sectionOf = (position: number) => Math.floor(position / SECTION_SIZE);

@@ -1,7 +1,5 @@
 import { basename } from 'node:path';
-
-/** The `fetchedAt` of data whose age nothing shows. It is out of date at once, so a scan asks the provider first. */
-export const UNKNOWN_DATE = new Date(0).toISOString();
+import { UNKNOWN_DATE } from '@scanner/core/model';
 
 /** A daily delta is named after the first and last second that it covers. */
 const DELTA_NAME = /_\d{10}_(\d{10})\.jsonl?(?:\.gz)?$/;

@@ -1,7 +1,7 @@
-import type { Category } from '@scanner/core/model';
+import { UNKNOWN_DATE, type Category } from '@scanner/core/model';
 import type { Db } from '../../database/tables';
 import { saveRecords, shelve, type SaveCounts, type ShelvedRecord } from '../saveRecords';
-import { dateInFileName, ExportDate, UNKNOWN_DATE } from './exportDate';
+import { dateInFileName, ExportDate } from './exportDate';
 import { readLines } from './lines';
 import { parseLine, type SkipCause } from './parseLine';
 
@@ -21,7 +21,7 @@ export interface ImportReport extends SaveCounts {
 }
 
 /** On SQLite the server's own writes wait while a batch is saved, so it stays small. */
-const BATCH_RECORDS = 500;
+const BATCH_RECORDS = 1_000;
 const BATCH_CHARACTERS = 32_000_000;
 
 /** What `node:fs` and `node:zlib` throw, as opposed to the database. */

@@ -1,9 +1,8 @@
-import type { Category } from '@scanner/core/model';
+import { UNKNOWN_DATE, type Category } from '@scanner/core/model';
 import { catalogueKey } from '../barcodes';
 import { mapRecord, type CatalogueRecord } from '../mapping/mapRecord';
 import { asText, isRecord, isTicked } from '../mapping/values';
 import { findSample } from '../samples';
-import { UNKNOWN_DATE } from './exportDate';
 import { LONGEST_LINE_BYTES } from './lines';
 
 export const SKIP_CAUSES = {

@@ -61,11 +61,10 @@ function losesNothing(offered: Product, main: Product): boolean {
  * language. A translation replaces the main list only if it is readable, whole and hides nothing that the main one shows.
  */
 export function withIngredientText(product: Omit<Product, keyof IngredientText>, record: ProviderRecord): Product {
-  const [main = { ...product, ingredientsText: '' }, ...others] = listsIn(record).map((list) => ({
-    ...product,
-    ...list,
-  }));
-  if (others.length === 0) return main;
+  // Judged without the tags, which would make up for what a translation leaves out.
+  const untagged = { ...product, allergenTags: [], traceTags: [], additiveTags: [] };
+  const [main, ...others] = listsIn(record).map((list) => ({ ...untagged, ...list }));
+  if (!main) return { ...product, ingredientsText: '' };
 
   const preference = ({ language = '' }: IngredientText) => [...PREFERRED_LANGUAGES, language].indexOf(language);
   const isStub = (list: Product, beside: Product) =>
@@ -78,5 +77,6 @@ export function withIngredientText(product: Omit<Product, keyof IngredientText>,
     .filter((list) => !isStub(list, main) && isImprovement(list))
     .sort((a, b) => preference(a) - preference(b))
     .find((list) => findingsOf(list).ingredientsRead && losesNothing(list, main));
-  return better ?? main;
+  const { ingredientsText, language } = better ?? main;
+  return { ...product, ingredientsText, language };
 }

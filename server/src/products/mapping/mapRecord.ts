@@ -48,7 +48,7 @@ export function lastModifiedOf(record: ProviderRecord): string | undefined {
 
 function asLine(value: unknown): string | undefined {
   const text = asText(value);
-  return text && plainText(text).text.replace(/\s+/g, ' ').slice(0, LIMITS.productNameLength);
+  return text && plainText(text).text.replace(/\s+/g, ' ').trim().slice(0, LIMITS.productNameLength);
 }
 
 function namesOf(record: ProviderRecord): { name: string; localNames: CatalogueRecord['localNames'] } {
