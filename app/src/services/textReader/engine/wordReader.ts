@@ -30,6 +30,8 @@ export async function createWordReader(
     reader.SetVariable('tessedit_pageseg_mode', ONE_RAW_LINE);
     // Strips arrive dark on light, and trying the reverse would double the time.
     reader.SetVariable('tessedit_do_invert', '0');
+    // No label has one, but a leaning l or I looks like it.
+    reader.SetVariable('tessedit_char_blacklist', '\\');
     return [language, reader] as const;
   };
   const readers = new Map(await Promise.all(LANGUAGES.map(start)));
