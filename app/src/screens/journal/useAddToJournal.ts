@@ -1,11 +1,11 @@
-import { calendarDay, conflictsOf, memberIdsOf } from '@scanner/core/journal';
+import { calendarDay, conflictsOf, memberIdsOf, namesOf } from '@scanner/core/journal';
 import type { KnownProduct, Purchase } from '@scanner/core/model';
 import { assess } from '@scanner/core/verdict';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../hooks/data';
 import { usePremium } from '../../premium';
 import { toast } from '../../stores/toast';
-import { editPurchases } from './editing';
+import { editPurchases } from './edit/editing';
 import { orToast } from './orToast';
 
 export interface Bought {
@@ -22,6 +22,7 @@ interface Options {
   shop?: string;
   /** Empties the trip's basket in the same transaction. */
   clearBasket?: boolean;
+  onAdded?: (purchases: Purchase[]) => void;
   /** Runs after the toast's undo has removed the entries. */
   onUndo?: () => unknown;
 }
@@ -37,7 +38,8 @@ export function useAddToJournal() {
     await onUndo?.();
   }
 
-  return async (items: readonly Bought[], { boughtOn, shop, clearBasket, onUndo }: Options = {}): Promise<boolean> => {
+  return async (items: readonly Bought[], options: Options = {}): Promise<boolean> => {
+    const { boughtOn, shop, clearBasket, onAdded, onUndo } = options;
     if (items.length === 0 || !(await requirePremium())) return false;
     const { family } = snapshot.getState();
     const conflicts = items.map(({ product, memberIds }) => conflictsOf(assess(product, family, memberIds)));
@@ -53,9 +55,10 @@ export function useAddToJournal() {
       })),
     );
     const purchases = await journal.addMany(entries, { clearBasket });
+    onAdded?.(purchases);
 
     // The cupboard check will stay silent about these, so the toast names them.
-    const names = [...new Set(conflicts.flat().map(({ member }) => member.name))].join(', ');
+    const names = namesOf(conflicts.flat());
     const added = t('added', { count: purchases.length });
     toast(
       names ? `${added} · ${t('conflictFor', { names })}` : added,
