@@ -29,26 +29,55 @@ function nutrientWorryOf(product: Product): number {
   return isOver('stricter', Infinity) ? 1 : 0;
 }
 
-function additiveWorryOf({ category, subjects }: Findings): number {
-  const limited = category === 'food' ? LIMIT_LIST.filter(({ family }) => subjects.has(family)) : [];
-  return limited.some(({ limitedFor }) => limitedFor === 'everyone') ? WORRIES_EVERYONE : Math.min(1, limited.length);
+interface Hazards {
+  worry: number;
+  allergens: number;
+}
+
+function hazardsIn({ subjects }: Findings): Hazards {
+  const limited = LIMIT_LIST.filter(({ family }) => subjects.has(family));
+  return {
+    worry: limited.some(({ limitedFor }) => limitedFor === 'everyone') ? WORRIES_EVERYONE : Math.min(1, limited.length),
+    allergens: allergenBits((allergen) => ['contains', 'traces'].includes(subjects.get(allergen)?.presence ?? '')),
+  };
+}
+
+const TAGS_REMEMBERED = 5_000;
+const tagHazards = new Map<string, Hazards>();
+
+/** A few hundred tags recur in millions of records, so each is read once, as if it were all that a product had. */
+function hazardsOfTag(tag: string, product: Product): Hazards {
+  if (tagHazards.size > TAGS_REMEMBERED) tagHazards.clear();
+  const hazards =
+    tagHazards.get(tag) ??
+    hazardsIn(findingsOf({ ...product, ingredientsText: '', allergenTags: [tag], traceTags: [], additiveTags: [] }));
+  tagHazards.set(tag, hazards);
+  return hazards;
 }
 
 /** Undefined for a product that can be nobody's alternative. */
 export function positionOf({ product, scans = 0 }: CatalogueRecord): number | undefined {
+  const { allergenTags, traceTags, additiveTags } = product;
   if (product.obsolete || !product.name || !product.ingredientsText) return undefined;
+
+  let worry = nutrientWorryOf(product);
+  let allergens = 0;
+  const note = (hazards: Hazards) => {
+    // The limit list is about food alone.
+    if (product.category === 'food') worry = Math.max(worry, hazards.worry);
+    allergens |= hazards.allergens;
+  };
+  for (const tag of allergenTags.concat(traceTags, additiveTags)) note(hazardsOfTag(tag, product));
+
   // Reading every list would slow an import by half. So the tags are taken at their word, unless they would put the
   // product at the front of the shelf, where every family looks first.
-  const nutrientWorry = nutrientWorryOf(product);
-  const looksSafe = nutrientWorry < WORRIES_EVERYONE && product.allergenTags.length + product.traceTags.length === 0;
-  const findings = findingsOf({ ...product, ingredientsText: looksSafe ? product.ingredientsText : '' });
-  if (looksSafe && !findings.ingredientsRead) return undefined;
+  if (allergens === 0 && worry < WORRIES_EVERYONE) {
+    // A copy, so that the reading is not kept for as long as the record waits in a batch.
+    const findings = findingsOf({ ...product });
+    if (!findings.ingredientsRead) return undefined;
+    note(hazardsIn(findings));
+  }
 
-  const worry = Math.max(nutrientWorry, additiveWorryOf(findings));
-  const allergens = allergenBits((allergen) => {
-    const presence = findings.subjects.get(allergen)?.presence;
-    return presence === 'contains' || presence === 'traces';
-  });
   const fame = Math.min(SECTION_SIZE - 1, Math.floor(Math.log2(Math.max(0, scans) + 1)));
   return (worry * ALLERGEN_SETS + allergens) * SECTION_SIZE + (SECTION_SIZE - 1 - fame);
 }

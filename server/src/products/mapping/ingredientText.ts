@@ -12,7 +12,8 @@ const PREFERRED_LANGUAGES = ['en', 'vi'];
 /** A translation much shorter than the list that it stands for is a stub. */
 const LEAST_SHARE_OF_LENGTH = 0.6;
 
-const FIELD_PREFIX = 'ingredients_text_';
+const fieldOf = (language: string) => `ingredients_text_${language}`;
+const READ_FIELDS = new Map<string, string>(READ_LANGUAGES.map((language) => [language, fieldOf(language)]));
 
 const languagesInFieldNames = (record: ProviderRecord): string[] =>
   Object.keys(record).flatMap((field) => /^ingredients_text_([a-z]{2})$/.exec(field)?.[1] ?? []);
@@ -28,7 +29,8 @@ function listsIn(record: ProviderRecord): IngredientText[] {
       lists.push({ ingredientsText, language });
     }
   };
-  const textIn = (language: string) => asText(record[FIELD_PREFIX + language]) ?? asText(gathered[language]);
+  const textIn = (language: string) =>
+    asText(record[READ_FIELDS.get(language) ?? fieldOf(language)]) ?? asText(gathered[language]);
 
   const mainLanguage = asText(record.lang);
   const plain = asText(record.ingredients_text);
@@ -61,10 +63,19 @@ function losesNothing(offered: Product, main: Product): boolean {
  * language. A translation replaces the main list only if it is readable, whole and hides nothing that the main one shows.
  */
 export function withIngredientText(product: Omit<Product, keyof IngredientText>, record: ProviderRecord): Product {
+  const [first = { ingredientsText: '' }, ...rest] = listsIn(record);
+  if (rest.length === 0) return { ...product, ...first };
+
   // Judged without the tags, which would make up for what a translation leaves out.
-  const untagged = { ...product, allergenTags: [], traceTags: [], additiveTags: [] };
-  const [main, ...others] = listsIn(record).map((list) => ({ ...untagged, ...list }));
-  if (!main) return { ...product, ingredientsText: '' };
+  const asUntagged = (list: IngredientText) => ({
+    ...product,
+    allergenTags: [],
+    traceTags: [],
+    additiveTags: [],
+    ...list,
+  });
+  const main = asUntagged(first);
+  const others = rest.map(asUntagged);
 
   const preference = ({ language = '' }: IngredientText) => [...PREFERRED_LANGUAGES, language].indexOf(language);
   const isStub = (list: Product, beside: Product) =>
@@ -77,6 +88,6 @@ export function withIngredientText(product: Omit<Product, keyof IngredientText>,
     .filter((list) => !isStub(list, main) && isImprovement(list))
     .sort((a, b) => preference(a) - preference(b))
     .find((list) => findingsOf(list).ingredientsRead && losesNothing(list, main));
-  const { ingredientsText, language } = better ?? main;
+  const { ingredientsText, language }: IngredientText = better ?? main;
   return { ...product, ingredientsText, language };
 }

@@ -9,8 +9,10 @@ export const isRecord = (value: unknown): value is ProviderRecord =>
 export const asRecord = (value: unknown): ProviderRecord => (isRecord(value) ? value : {});
 
 export function asText(value: unknown): string | undefined {
-  const text = typeof value === 'number' ? String(value) : typeof value === 'string' ? value : '';
-  return text.replaceAll('\0', ' ').trim() || undefined;
+  if (typeof value === 'number') return String(value);
+  if (typeof value !== 'string') return undefined;
+  // PostgreSQL cannot store a NUL.
+  return (value.includes('\0') ? value.replaceAll('\0', ' ') : value).trim() || undefined;
 }
 
 /** A comma before exactly three digits could mark thousands, so `1,250` is unknown, but `0,125` and `1,5` are read. */
