@@ -39,7 +39,7 @@ function inYearMonthDayOrder(parts: string[], thisYear: string): (string | undef
 export function readTypedDay(typed: string, today = calendarDay()): string | undefined {
   const text = foldText(typed).trim().replace(EIGHT_DIGITS, '$1 $2 $3').replace(FILLER_WORDS, ' ');
   const parts = text.split(/[\s/.,-]+/).filter(Boolean);
-  if (parts.length > 3) return undefined;
+  if (parts.length < 2 || parts.length > 3) return undefined;
   const [year = '', month = '', day = ''] = inYearMonthDayOrder(parts, today.slice(0, 4));
   const padded = (part: string | number) => String(part).padStart(2, '0');
   const read = `${year.length === 2 ? `20${year}` : year}-${padded(monthNamed(month) || month)}-${padded(day)}`;

@@ -1,5 +1,5 @@
 import { isIdentified, type Level } from '@scanner/core/model';
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useProductName } from '../../i18n/useProductName';
@@ -12,6 +12,7 @@ import { Column, Inline } from '../Layout';
 import { LevelRing } from '../LevelMarks';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+import { SwipingContext } from './SwipeToDelete';
 
 interface Props {
   product: CachedProduct;
@@ -44,15 +45,16 @@ export function ProductRow(props: Props) {
   const styles = useStyles();
   const productName = useProductName();
   const title = props.title ?? productName(product);
+  const swiping = use(SwipingContext);
   const selecting = selected !== undefined;
-  const openMenu = selecting || !onMenu ? undefined : () => onMenu();
+  const openMenu = selecting || !onMenu ? undefined : () => swiping || onMenu();
 
   return (
     <View role="group" aria-label={title} style={[useSurfaces().row, styles.row, selected && styles.selected]}>
       <Touchable
         role={selecting ? 'checkbox' : 'button'}
         aria-checked={selected}
-        onPress={() => onPress()}
+        onPress={() => swiping || onPress()}
         onLongPress={openMenu}
         style={styles.body}
       >

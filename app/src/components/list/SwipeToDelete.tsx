@@ -1,4 +1,4 @@
-import { useRef, type ReactNode } from 'react';
+import { createContext, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/Swipeable';
@@ -8,6 +8,9 @@ import { Icon } from '../Icon';
 import { Text } from '../Text';
 
 const DELETING_DISTANCE = 96;
+
+/** In a browser, a swipe with the mouse ends in a click, which the row must not take for a press. */
+export const SwipingContext = createContext(false);
 
 interface Props {
   /** If the row is still there once this has ended, it slides back. */
@@ -21,6 +24,7 @@ export function SwipeToDelete({ onDelete, disabled, children }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const swipeable = useRef<Swipeable>(null);
+  const [swiping, setSwiping] = useState(false);
 
   async function deleteRow() {
     try {
@@ -37,6 +41,8 @@ export function SwipeToDelete({ onDelete, disabled, children }: Props) {
       useNativeAnimations={NATIVE_DRIVER}
       rightThreshold={DELETING_DISTANCE}
       overshootRight={false}
+      onSwipeableOpenStartDrag={() => setSwiping(true)}
+      onSwipeableClose={() => setSwiping(false)}
       onSwipeableWillOpen={deleteRow}
       renderRightActions={() => (
         <View aria-hidden style={styles.ground}>
@@ -47,7 +53,7 @@ export function SwipeToDelete({ onDelete, disabled, children }: Props) {
         </View>
       )}
     >
-      {children}
+      <SwipingContext value={swiping}>{children}</SwipingContext>
     </Swipeable>
   );
 }
