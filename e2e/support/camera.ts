@@ -30,7 +30,8 @@ export const installCamera = (context: BrowserContext) =>
       const stream = canvas.captureStream();
       const frames = setInterval(() => {
         if (!stream.active) return clearInterval(frames);
-        pen.fillStyle = '#5b5048';
+        // Bars need a light margin, as they have on a pack.
+        pen.fillStyle = shown ? '#ffffff' : '#5b5048';
         pen.fillRect(0, 0, 720, 720);
         if (!shown) return;
         const scale = Math.min(1, 720 / shown.width, 720 / shown.height);

@@ -18,3 +18,10 @@ it('reads two codes in one view once each', () => {
   const sightings = new Sightings();
   expect(['a', 'b', 'a', 'b'].map((key, frame) => sightings.see(key, frame * 100))).toEqual([true, true, false, false]);
 });
+
+it('reads a code that came into view during a pause, but not one held through it', () => {
+  const sightings = new Sightings();
+  sightings.see('held', 0);
+  for (const time of [1000, 2000]) for (const key of ['held', 'new']) sightings.keep(key, time);
+  expect([sightings.see('held', 2500), sightings.see('new', 2500)]).toEqual([false, true]);
+});

@@ -5,10 +5,14 @@ import { problem, type FieldProblem } from './problems';
 export const idSchema = z.uuid();
 
 /** Always stored in UTC with milliseconds, so that times compare as text. */
-export const timestampSchema = z.iso.datetime({ offset: true }).overwrite((time) => {
-  const date = new Date(time);
-  return Number.isNaN(date.getTime()) ? time : date.toISOString();
-});
+export const timestampSchema = z.iso
+  .datetime({ offset: true })
+  .overwrite((time) => {
+    const date = new Date(time);
+    return Number.isNaN(date.getTime()) ? time : date.toISOString();
+  })
+  // An offset can push the last day of 9999 into a year that ISO text cannot sort.
+  .refine((time) => /^\d{4}-/.test(time));
 
 export const monthSchema = z.string().regex(/^2\d{3}-(0[1-9]|1[0-2])$/, problem('month_format'));
 

@@ -45,8 +45,9 @@ export function Scanner({ onCode, paused, header, footer, tools = [] }: Props) {
 
   function read({ data, type }: BarcodeScanningResult) {
     const barcode = parseBarcode(data, type);
-    const isNew = sightings.see(barcode.kind === 'barcode' ? barcode.key : data);
-    if (!isNew || paused || typing) return;
+    const key = barcode.kind === 'barcode' ? barcode.key : data;
+    if (paused || typing) return sightings.keep(key);
+    if (!sightings.see(key)) return;
     if (barcode.kind === 'invalid') return toast(t('notAProduct'));
     void selectionAsync();
     onCode(barcode.key);

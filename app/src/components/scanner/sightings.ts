@@ -11,4 +11,9 @@ export class Sightings {
     this.lastSeen.set(key, now);
     return now - before > OUT_OF_VIEW_MS;
   }
+
+  /** For a frame that may not be read: a code already in view stays so, and a new one is still to be read. */
+  keep(key: string, now = Date.now()): void {
+    if (this.see(key, now)) this.lastSeen.delete(key);
+  }
 }
