@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Column, Inline, LevelTag, Text, Touchable } from '../../components';
 import { wordReason } from '../../i18n/reasonWording';
 import { SPACE, themedStyles } from '../../theme';
+import { findingsToShow } from './ai/memberAnalyses';
 
 /** More than this would push the next member off the first screenful. */
 const REASONS_AT_FIRST = 3;
@@ -18,7 +19,7 @@ export function MemberRow({ verdict }: { verdict: MemberVerdict }) {
 
   const reasons = [
     ...verdict.reasons.map((reason) => ({ level: reason.level, headline: wordReason(reason, ruleWording).headline })),
-    ...verdict.aiFindings
+    ...findingsToShow([verdict])
       .filter(({ level }) => level !== 'suitable')
       .map(({ level, ingredient }) => ({ level, headline: t('aiReason', { ingredient }) })),
   ].sort(worstFirst);
