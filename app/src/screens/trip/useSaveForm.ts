@@ -16,7 +16,9 @@ export function useSaveForm(basket: Basket, { items, keeper }: Trip, onSaved: ()
   const [scanDay] = useState(typedDay(basket.scannedOn));
   const { control, handleSubmit, getValues } = useForm({
     resolver,
-    defaultValues: { boughtOn: basket.typed?.boughtOn ?? scanDay, shop: basket.typed?.shop ?? '' },
+    // The basket can reopen before what was typed in it has been stored, so the form follows it.
+    values: { boughtOn: basket.typed?.boughtOn ?? scanDay, shop: basket.typed?.shop ?? '' },
+    resetOptions: { keepDirtyValues: true },
   });
 
   // Going back for one more product must not lose what was typed.
