@@ -4,7 +4,7 @@ import type { Profile } from '@scanner/core/model';
 import type { DemoClient } from '../scripts/demoClient';
 import { FOODS } from '../server/src/products/samples/foods';
 import { sampleBarcode, type SampleFacts } from '../server/src/products/samples/sample';
-import { badge, button, CHILD, expect, goBack, openTab, signIn, test, text, typeBarcode } from './support';
+import { badge, button, CHILD, expect, goBack, openTab, signIn, swipeLeft, test, text, typeBarcode } from './support';
 import { buyPremium } from './support/premium';
 
 const rows = (page: Page) => page.getByTestId('history').getByRole('group');
@@ -18,14 +18,6 @@ async function addScans(account: DemoClient, { id }: Profile, foods: SampleFacts
     const scan = { id: randomUUID(), productKey: sampleBarcode(food), memberIds: [id], scannedAt };
     await account.call('POST', '/scans', scan);
   }
-}
-
-async function swipeLeft(page: Page, name: string) {
-  const { x, y, width, height } = (await row(page, name).boundingBox())!;
-  await page.mouse.move(x + width * 0.75, y + height / 2);
-  await page.mouse.down();
-  await page.mouse.move(x + 10, y + height / 2, { steps: 12 });
-  await page.mouse.up();
 }
 
 test.describe('History', { tag: '@journal' }, () => {
@@ -45,7 +37,7 @@ test.describe('History', { tag: '@journal' }, () => {
     await goBack(page);
     await expect(rows(page)).toHaveText(inOrder);
 
-    await swipeLeft(page, 'corn');
+    await swipeLeft(row(page, 'corn'));
     await expect(rows(page)).toHaveCount(2);
     await button(page, 'Undo').click();
     await expect(rows(page)).toHaveText(inOrder);

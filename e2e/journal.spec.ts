@@ -1,11 +1,6 @@
-import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
-import { calendarDay, shiftDay, shiftMonth, thisMonth, typedDay } from '@scanner/core/journal';
-import type { Purchase } from '@scanner/core/model';
-import type { DemoClient } from '../scripts/demoClient';
-import { findRecord } from '../server/src/products/catalogue';
+import { typedDay } from '@scanner/core/journal';
 import { SAMPLE_BARCODES } from '../server/src/products/samples';
-import { saveRecords } from '../server/src/products/saveRecords';
 import {
   badge,
   button,
@@ -17,49 +12,15 @@ import {
   openTab,
   PARENT,
   signIn,
+  swipeLeft,
   test,
   text,
   typeBarcode,
 } from './support';
+import { buy, chip, choose, daysAgo, LAST_MONTH, openJournal, row, rows, stored } from './support/journal';
 import { buyPremium } from './support/premium';
 
-const { peanutBar, puffedRice, yogurt, water, retinolCream, woodenBlocks } = SAMPLE_BARCODES;
-const daysAgo = (days: number) => shiftDay(calendarDay(), -days);
-const LAST_MONTH = `${shiftMonth(thisMonth(), -1)}-15`;
-
-const row = (page: Page, name: string) => page.getByRole('group', { name, exact: true });
-const rows = (page: Page) => page.getByRole('button', { name: /^More for / });
-const chip = (page: Page, name: string) => page.getByRole('checkbox', { name });
-const alerts = (page: Page) => page.getByTestId('cupboard-alert').filter({ visible: true });
-const stored = async (account: DemoClient) => (await account.call<{ items: Purchase[] }>('GET', '/journal')).items;
-
-/** Stores a purchase through the API, as another device would. */
-async function buy(account: DemoClient, productKey: string, members: { id: string }[], fields: Partial<Purchase> = {}) {
-  await account.call('GET', `/products/${productKey}`);
-  const scan = await account.call<{ id: string }>('POST', '/scans', {
-    productKey,
-    memberIds: members.map(({ id }) => id),
-  });
-  await account.call('POST', '/journal', { scanId: scan.id, quantity: 1, boughtOn: calendarDay(), ...fields });
-}
-
-async function openJournal(page: Page, account: DemoClient) {
-  await signIn(page, account.email);
-  await openTab(page, 'Journal');
-}
-
-async function choose(page: Page, name: string, item: string) {
-  await button(page, `More for ${name}`).click();
-  await page.getByRole('dialog').getByRole('button', { name: item }).click();
-}
-
-async function swipeAway(page: Page, name: string) {
-  const { x, y, width, height } = (await row(page, name).boundingBox())!;
-  await page.mouse.move(x + width - 60, y + height / 2);
-  await page.mouse.down();
-  await page.mouse.move(x + 20, y + height / 2, { steps: 12 });
-  await page.mouse.up();
-}
+const { peanutBar, puffedRice, yogurt, water } = SAMPLE_BARCODES;
 
 test.describe('the journal', { tag: '@journal' }, () => {
   test('an add that needs an upgrade completes after it, and can be undone or edited', async ({ page, account }) => {
@@ -105,7 +66,7 @@ test.describe('the journal', { tag: '@journal' }, () => {
     await expect(row(page, 'Plain yogurt')).toContainText('Suitable · Lan · Chợ Bến Thành');
     await expect(page.getByTestId('month-summary')).toContainText(/4 items.*100%Suitable/);
 
-    await swipeAway(page, 'Plain yogurt');
+    await swipeLeft(row(page, 'Plain yogurt'));
     await expect(row(page, 'Plain yogurt')).toBeHidden();
     await button(page, 'Undo').click();
     await expect(row(page, 'Plain yogurt')).toContainText('For breakfast');
@@ -126,6 +87,29 @@ test.describe('the journal', { tag: '@journal' }, () => {
     await expect
       .poll(() => stored(account))
       .toMatchObject([{ boughtOn: LAST_MONTH, quantity: 3, note: 'For breakfast' }]);
+  });
+
+  test('several entries take one date and shop, and keep the rest', async ({ page, account }) => {
+    const family = await account.addFamily(PARENT);
+    await account.subscribe();
+    await buy(account, water, family, { quantity: 6, shop: 'Market' });
+    await buy(account, puffedRice, family, { note: 'For the trip' });
+    await openJournal(page, account);
+
+    await choose(page, 'Plain puffed rice', 'Select several');
+    await chip(page, 'Still spring water').click();
+    await button(page, 'Edit').click();
+    await expect(field(page, 'Shop (optional)')).toHaveValue('');
+    await field(page, 'Shop (optional)').fill('Corner shop');
+    await page.getByRole('radio', { name: 'Yesterday' }).click();
+    await button(page, 'Save').click();
+    const shared = { shop: 'Corner shop', boughtOn: daysAgo(1) };
+    await expect
+      .poll(() => stored(account))
+      .toMatchObject([
+        { ...shared, note: 'For the trip' },
+        { ...shared, quantity: 6 },
+      ]);
   });
 
   test('bad input gets a clear error, and the form keeps what was typed', async ({ page, account }) => {
@@ -176,58 +160,11 @@ test.describe('the journal', { tag: '@journal' }, () => {
     await row(other, 'Still spring water').last().click();
     await expect(badge(other)).toHaveText('Suitable');
     await expect(text(other, 'Bought 2 times')).toBeVisible();
-  });
 
-  test('the cupboard check reports a new allergy and a pregnancy, for the last 90 days', async ({ page, account }) => {
-    const [lan, minh] = await account.addFamily(PARENT, CHILD);
-    await account.subscribe();
-    await buy(account, peanutBar, [lan!, minh!], { boughtOn: daysAgo(90) });
-    await buy(account, yogurt, [minh!], { boughtOn: daysAgo(91) });
-    await buy(account, SAMPLE_BARCODES.butterBiscuits, [lan!]);
-    await buy(account, retinolCream, [lan!]);
-    await signIn(page, account.email);
-
-    await openTab(page, 'Family');
-    await button(page, /Minh/).click();
-    await chip(page, 'Peanut').click();
-    await chip(page, 'milk').click();
-    await button(page, 'Save').click();
-    await expect(text(page, '1 product you bought is now a Conflict for Minh')).toBeVisible();
-    await button(page, 'Review').click();
-    await expect(alerts(page)).toHaveText([/^Peanut crunch bar.*Contains peanut.* – Conflict for Minh/]);
-    await button(page, 'Got it').click();
-
-    await button(page, /Lan/).click();
-    await page.getByRole('switch', { name: 'Pregnant' }).click();
-    await button(page, 'Save').click();
-    await openTab(page, 'Journal');
-    await expect(alerts(page)).toHaveText([/^Retinol night cream.*Conflict for Lan/]);
-    await button(page, 'Got it').click();
-    await expect(heading(page, 'Cupboard check')).toBeHidden();
-    await expect
-      .poll(async () => (await stored(account)).flatMap(({ knownConflictIds }) => knownConflictIds))
-      .toEqual([lan!.id, minh!.id]);
-  });
-
-  test('the cupboard check reports a changed recipe', async ({ page, account, foodDatabase, server }) => {
-    const code = '5000000000302';
-    foodDatabase.add({ code, product_name: 'Rice crackers', ingredients_text: 'Rice, sunflower oil.' });
-    const family = await account.addFamily({ ...PARENT, allergies: ['sesame'] });
-    await account.subscribe();
-    await buy(account, code, family);
-    const refreshed = page.waitForResponse('**/journal/products');
-    await openJournal(page, account);
-    await expect(row(page, 'Rice crackers')).toContainText('Suitable');
-    await refreshed;
-
-    const record = (await findRecord(server.context.db, code))!;
-    await saveRecords(server.context.db, [
-      { ...record, product: { ...record.product, ingredientsText: 'Rice, sesame oil.' } },
-    ]);
-    await page.clock.install({ time: Date.now() + 25 * 60 * 60 * 1000 });
-    await page.reload();
-    await openTab(page, 'Journal');
-    await expect(alerts(page)).toHaveText([/^Rice crackers.*Contains sesame – Conflict for Lan/]);
+    await button(other, 'Report wrong data').click();
+    await field(other, 'What is wrong?').fill('It is sparkling.');
+    await button(other, 'Send report').click();
+    await expect.poll(() => account.call('GET', '/me/export')).toMatchObject({ dataReports: [{ productKey: water }] });
   });
 
   test('two devices agree: edits to different fields both hold, and a delete beats an edit', async ({
@@ -286,76 +223,5 @@ test.describe('the journal', { tag: '@journal' }, () => {
       await expect(heading(page, 'Today')).toBeVisible();
       await expect.poll(() => stored(account)).toMatchObject([{ boughtOn: `${year}-02-01` }]);
     });
-  });
-
-  test('a search covers every month whatever the case or accents, and filters narrow it', async ({
-    page,
-    account,
-    foodDatabase,
-  }) => {
-    foodDatabase.add({
-      code: '5000000000319',
-      product_name: 'Đậu phộng rang',
-      brands: 'Bếp Nhà',
-      ingredients_text: 'Peanuts.',
-    });
-    const [lan, minh] = await account.addFamily({ ...PARENT, allergies: ['peanut'] }, CHILD);
-    await account.subscribe();
-    await buy(account, '5000000000319', [lan!], { boughtOn: daysAgo(400), shop: 'Chợ Lớn' });
-    await buy(account, water, [lan!], { shop: 'Chợ Lớn' });
-    await buy(account, woodenBlocks, [minh!], { note: 'Sinh nhật' });
-    await openJournal(page, account);
-    await expect(rows(page)).toHaveCount(2);
-
-    const search = page.getByRole('searchbox');
-    for (const [typed, name] of [
-      ['DAU phong', 'Đậu phộng rang'],
-      ['sinh nhat', 'Wooden blocks'],
-      ['bep', 'Đậu phộng rang'],
-    ] as const) {
-      await search.fill(typed);
-      await expect(text(page, `1 purchase matches “${typed}” in all months`)).toBeVisible();
-      await expect(row(page, name)).toBeVisible();
-    }
-    await search.fill('cho lon');
-    await expect(rows(page)).toHaveCount(2);
-    await chip(page, 'Conflict').click();
-    await expect(row(page, 'Still spring water')).toBeHidden();
-    await choose(page, 'Đậu phộng rang', 'Delete');
-    await button(page, 'Clear search and filters').click();
-
-    await button(page, 'Filter by member or category').click();
-    await page.getByRole('radio', { name: 'Minh' }).click();
-    await page.getByRole('radio', { name: 'Food' }).click();
-    await button(page, 'Show purchases').click();
-    await expect(heading(page, 'No purchase matches')).toBeVisible();
-    await chip(page, 'Food').click();
-    await expect(text(page, '1 of 2 this month matches')).toBeVisible();
-    await expect(row(page, 'Wooden blocks')).toBeVisible();
-  });
-
-  test('a month or everything is exported as CSV that a spreadsheet reads as text', async ({
-    page,
-    account,
-    foodDatabase,
-  }) => {
-    foodDatabase.add({ code: '5000000000326', product_name: '=SUM(A1)', ingredients_text: 'Rice.' });
-    const family = await account.addFamily({ ...PARENT, name: 'Nguyễn Lan' });
-    await account.subscribe();
-    await buy(account, '5000000000326', family, { quantity: 2, shop: 'Chợ, quận 1' });
-    await buy(account, water, family, { boughtOn: LAST_MONTH });
-    await openJournal(page, account);
-
-    async function exported(choice: RegExp) {
-      await button(page, 'Export as CSV').click();
-      const download = page.waitForEvent('download');
-      await page.getByRole('dialog').getByRole('button', { name: choice }).click();
-      return (await readFile(await (await download).path(), 'utf8')).trimEnd().split('\r\n');
-    }
-    expect(await exported(/\d{4}/)).toEqual([
-      '\ufeffDate,Product,Brand,Barcode,Category,Quantity,Bought for,Level today,Shop,Note',
-      `${calendarDay()},"'=SUM(A1)",,GTIN 5000000000326,Food,2,Nguyễn Lan,Suitable,"Chợ, quận 1",`,
-    ]);
-    expect((await exported(/whole journal/))[2]).toContain(`${LAST_MONTH},Still spring water`);
   });
 });

@@ -98,6 +98,24 @@ test.describe('a shopping trip', { tag: '@journal' }, () => {
     expect((await account.call<{ items: unknown[] }>('GET', '/scans')).items).toHaveLength(5);
   });
 
+  test('a Conflict that comes to light under an open sheet is shown once that closes', async ({ page, account }) => {
+    await account.addFamily(ALLERGIC_CHILD);
+    await account.subscribe();
+    await signIn(page, account.email);
+    await button(page, 'Trip').click();
+    let answer = () => {};
+    const answered = new Promise<void>((resolve) => (answer = resolve));
+    await page.route('**/products/*', (route) => answered.then(() => route.continue()));
+    await type(page, FOODS.peanutBar);
+    await button(page, 'Type a code').click();
+
+    answer();
+    await expect(badge(page)).toHaveText('Conflict');
+    await expect(page.locator('[aria-modal]')).toHaveCount(1);
+    await button(page, 'Close').click();
+    await expect(conflict(page)).toBeVisible();
+  });
+
   test('cannot be saved past an unanswered Conflict, and can be corrected', async ({ page, account }) => {
     await account.addFamily(PARENT, ALLERGIC_CHILD);
     await account.subscribe();

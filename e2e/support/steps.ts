@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import { DEMO_CODE } from '../../scripts/demoClient';
 import { showBarcode, showNothing } from './camera';
 
@@ -10,6 +10,15 @@ export const heading = (page: Page, name: string | RegExp) => page.getByRole('he
 
 export const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
 export const goBack = (page: Page) => button(page, 'Back').click();
+
+export async function swipeLeft(row: Locator) {
+  const { x, y, width, height } = (await row.boundingBox())!;
+  const { mouse } = row.page();
+  await mouse.move(x + width * 0.75, y + height / 2);
+  await mouse.down();
+  await mouse.move(x + 10, y + height / 2, { steps: 12 });
+  await mouse.up();
+}
 
 export async function enterCode(page: Page, email: string) {
   await field(page, 'E-mail address').fill(email);

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import Sqlite from 'better-sqlite3';
+import pg from 'pg';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { createLimiter } from '../src/database/limiter';
 import { MIGRATIONS } from '../src/database/migrations';
@@ -95,6 +96,18 @@ test.runIf(postgresUrl)('connections that drop in the middle of writes give 503 
   await endOutage();
   expect([...outcomes]).toEqual([200, 503]);
   await ok(shopper.patch('/me', { locale: 'en' }));
+});
+
+test.runIf(postgresUrl)('a database that hangs gives 503 before the app gives up', async () => {
+  const server = await serverForTest({ LOG_LEVEL: 'silent' });
+  const shopper = await server.signIn();
+  const other = new pg.Client(server.env.DATABASE_URL);
+  await other.connect();
+  await other.query('begin; lock table users');
+
+  expect(await refusal(shopper.get('/me'))).toBe('503 unavailable');
+  await other.end();
+  await ok(shopper.get('/me'));
 });
 
 test('servers that start at the same time on an empty database all migrate it and come up', async () => {

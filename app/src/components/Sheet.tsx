@@ -6,6 +6,7 @@ import { useSpring } from '../hooks/useSpring';
 import { MAX_CONTENT_WIDTH, RADIUS, SPACE, themedStyles } from '../theme';
 import { IconButton } from './IconButton';
 import { Column, Inline } from './Layout';
+import { MayOverlayContext, useSheetTurn } from './sheetTurns';
 import { Text } from './Text';
 
 interface Props {
@@ -17,7 +18,12 @@ interface Props {
 }
 
 /** A bottom sheet. It is open for as long as it is rendered, so its content starts afresh each time. */
-export function Sheet({ title, onClose, footer, children }: Props) {
+export function Sheet(props: Props) {
+  const hasTurn = useSheetTurn();
+  return <MayOverlayContext value>{hasTurn && <ShownSheet {...props} />}</MayOverlayContext>;
+}
+
+function ShownSheet({ title, onClose, footer, children }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();

@@ -18,6 +18,7 @@ export * from './MemberPicker';
 export * from './Notice';
 export * from './ProductPicture';
 export * from './ProductSummary';
+export * from './RetryNotice';
 export * from './scanner/Scanner';
 export * from './Screen';
 export * from './Section';

@@ -15,6 +15,7 @@ import { DisclaimerScreen } from '../screens/settings/DisclaimerScreen';
 import { SourcesScreen } from '../screens/settings/SourcesScreen';
 import { SyncProblemsScreen } from '../screens/sync/SyncProblemsScreen';
 import { TripScreen } from '../screens/trip/TripScreen';
+import { dismissToast } from '../stores/toast';
 import { BARE, Stack } from './stack';
 import { Tabs } from './Tabs';
 
@@ -28,8 +29,11 @@ function useReportedLanguage(): void {
 }
 
 export function SignedInStack() {
-  const answered = isConsentAnswered(useConsent());
+  const consent = useConsent();
+  const answered = isConsentAnswered(consent);
   useReportedLanguage();
+  // A toast can name a Conflict, and its undo could bring back what a withdrawal erased.
+  useEffect(dismissToast, [consent.withdrawnAt]);
   return (
     <>
       <Stack.Navigator screenOptions={BARE}>

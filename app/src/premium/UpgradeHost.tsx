@@ -13,6 +13,5 @@ export function UpgradeHost() {
   useEffect(() => watchLapses(account, queryClient), [account]);
   useEffect(() => () => closeUpgradePrompt(false), [account]);
 
-  // iOS does not show a sheet that opened by itself over another, so the user's own request presents it afresh.
-  return cause ? <UpgradeSheet key={cause} cause={cause} onClose={() => closeUpgradePrompt(false)} /> : null;
+  return cause ? <UpgradeSheet cause={cause} onClose={() => closeUpgradePrompt(false)} /> : null;
 }

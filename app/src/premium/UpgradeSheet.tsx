@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, Column, IconTile, Inline, Notice, Sheet, Text, Waiting } from '../components';
-import { wordError } from '../i18n/failureWording';
+import { Button, Column, IconTile, Inline, Notice, RetryNotice, Sheet, Text, Waiting } from '../components';
 import { PlanCard } from './PlanCard';
 import type { UpgradeCause } from './upgradePrompt';
 import { useCheckout, useOffers } from './useBilling';
@@ -23,14 +22,7 @@ export function UpgradeSheet({ cause, onClose }: { cause: UpgradeCause; onClose:
 
   function footer() {
     if (store === null) return <Notice tone="caution" message={t('common:failure.store_unavailable')} />;
-    if (!store) {
-      if (isFetching) return <Waiting />;
-      return (
-        <Notice tone="conflict" message={wordError(error)}>
-          <Button kind="outline" label={t('common:retry')} onPress={refetch} />
-        </Notice>
-      );
-    }
+    if (!store) return isFetching ? <Waiting /> : <RetryNotice error={error} onRetry={refetch} />;
     return (
       <>
         {problem !== undefined && <Notice tone="conflict" message={problem} />}

@@ -57,7 +57,7 @@ describe('the end of a session', () => {
     const other = await server.signIn({ premium: true });
     phone.network = OFFLINE;
     const purchase = await buy(phone);
-    await phone.account.basket.set(['milk']);
+    await phone.account.basket.update(z.unknown(), () => ['milk']);
     await phone.session.signOut();
     await phone.start();
     expect(phone.state).toMatchObject({ status: 'signedOut', expired: false });

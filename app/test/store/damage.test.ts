@@ -44,7 +44,7 @@ describe('a store that cannot be read', () => {
   it('is noticed while in use, and gives up its unsent changes and its basket', async () => {
     const { phone, shopper, sent } = await homeWithSentPurchase();
     const unsent = await buy(phone);
-    await phone.account.basket.set('milk');
+    await phone.account.basket.update(z.unknown(), () => 'milk');
     spoil(phone.disk, `id = '${sent.id}'`);
 
     await expect(phone.purchases()).rejects.toThrow('cannot be read');

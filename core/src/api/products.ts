@@ -32,7 +32,12 @@ export const alternativesQuerySchema = z.object({
     .toUpperCase()
     .optional(),
 });
-export const alternativesSchema = z.object({ products: z.array(productSchema).max(LIMITS.alternatives) });
+export const alternativesSchema = z.object({
+  products: z.array(productSchema).max(LIMITS.alternatives),
+  /** The catalogue had too few, and the provider could not be asked for more. */
+  searchFailed: z.literal(true).optional(),
+});
+export type Alternatives = z.infer<typeof alternativesSchema>;
 
 /** `PATCH /product-notes/{productKey}` merges as `mergeNotes` does, and answers with the result. */
 export const productNotesParamsSchema = productNotesSchema.pick({ productKey: true });

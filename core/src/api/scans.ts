@@ -25,4 +25,6 @@ export const scanPageSchema = pageSchema(storedScanSchema);
 
 /** `POST /data-reports` */
 export const dataReportWriteSchema = dataReportSchema.partial({ id: true });
-export const storedDataReportSchema = dataReportSchema.extend({ status: z.enum(['open', 'reviewed']) });
+export const storedDataReportSchema = dataReportSchema
+  .omit({ productKey: true })
+  .extend({ status: z.enum(['open', 'reviewed']) });

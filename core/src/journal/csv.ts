@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 import { categoryOf, isPhotoKey, type Category, type KnownProduct, type Level } from '../model';
-import type { Family } from '../verdict';
-import { levelOfEntry, membersOf, type Entry } from './entry';
+import { chosenMembers, type Family } from '../verdict';
+import { levelOfEntry, type Entry } from './entry';
 
 const COLUMNS = [
   'date',
@@ -47,7 +47,7 @@ export function csvLine(entry: Entry, family: Family, wording: CsvWording): stri
     barcode: isPhotoKey(product.productKey) ? '' : `GTIN ${product.productKey}`,
     category: category ? wording.category(category) : '',
     quantity: purchase.quantity,
-    members: membersOf(purchase, family)
+    members: chosenMembers(family, purchase.memberIds)
       .map(({ name }) => name)
       .join(', '),
     level: level ? wording.level(level) : '',

@@ -1,4 +1,4 @@
-import type { KnownProduct, Level, Profile, Purchase } from '../model';
+import type { KnownProduct, Level, Purchase } from '../model';
 import { assess, type Assessment, type Family, type MemberVerdict } from '../verdict';
 
 /** A purchase with what is known of its product. */
@@ -24,12 +24,6 @@ export function assessEntry({ purchase, product }: Entry, family: Family): Asses
 }
 
 export const levelOfEntry = (entry: Entry, family: Family): Level | undefined => assessEntry(entry, family)?.level;
-
-/** Who a purchase is for. If they have all been deleted it is the family that remains, as it is for the level. */
-export function membersOf({ memberIds }: Pick<Purchase, 'memberIds'>, { profiles }: Family): readonly Profile[] {
-  const chosen = profiles.filter(({ id }) => memberIds.includes(id));
-  return chosen.length > 0 ? chosen : profiles;
-}
 
 export const conflictsOf = (assessment: Assessment | undefined): MemberVerdict[] =>
   assessment?.verdicts.filter(({ level }) => level === 'conflict') ?? [];

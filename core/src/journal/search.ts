@@ -1,7 +1,7 @@
 import { categoryOf, nameOf, type Category, type KnownProduct, type Level, type Purchase } from '../model';
 import { foldText } from '../text';
-import type { Family } from '../verdict';
-import { levelOfEntry, membersOf, type Entry } from './entry';
+import { chosenMembers, type Family } from '../verdict';
+import { levelOfEntry, type Entry } from './entry';
 
 /** What is left out lets every entry through. */
 export interface EntryFilter {
@@ -27,9 +27,11 @@ function foldedOnce<Source extends object>(textOf: (source: Source) => string) {
   };
 }
 
-const productText = foldedOnce((product: KnownProduct) =>
+/** What a search knows of a product: its name, or else the barcode that a list shows in its place, and its brand. */
+export const productText = foldedOnce((product: KnownProduct) =>
   [nameOf(product) || (product.label ? '' : product.productKey), product.record?.brand].join(' '),
 );
+
 const purchaseText = foldedOnce(({ shop, note }: Purchase) => `${shop} ${note}`);
 
 /** Every word must be somewhere in the product's name or brand, the shop or the note. */
@@ -39,6 +41,6 @@ export function entryMatcher(typed: string, { level, memberId, category }: Entry
   return (entry: Entry): boolean =>
     words.every((word) => productText(entry.product).includes(word) || purchaseText(entry.purchase).includes(word)) &&
     (!category || categoryOf(entry.product) === category) &&
-    (!memberId || membersOf(entry.purchase, family).some(({ id }) => id === memberId)) &&
+    (!memberId || chosenMembers(family, entry.purchase.memberIds).some(({ id }) => id === memberId)) &&
     (!level || levelOfEntry(entry, family) === level);
 }

@@ -16,6 +16,8 @@ export type Scan = z.infer<typeof scanSchema>;
 export const dataReportSchema = z.object({
   id: idSchema,
   scanId: idSchema,
+  /** Needed once the scan is deleted, as it may be when a purchase's Result is open. */
+  productKey: productKeySchema.optional(),
   note: typedText(LIMITS.noteLength, 'note_too_long').min(1, problem('note_empty')),
 });
 export type DataReport = z.infer<typeof dataReportSchema>;

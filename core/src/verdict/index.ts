@@ -1,4 +1,4 @@
-export { assess } from './assess';
+export { assess, chosenMembers } from './assess';
 export * from './display';
 export * from './judgeMember';
 export type { Group } from './needs';

@@ -4,7 +4,7 @@ import { addMinutes } from 'date-fns';
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import type { FastifyRequest } from 'fastify';
 import type { Context } from '../context';
-import { createLimiter, type Limiter } from '../database/limiter';
+import { createLimiter, takeFromAll } from '../database/limiter';
 import { ApiError } from '../errors';
 import { CODE_MINUTES, createCodeSender } from './codeDelivery';
 
@@ -24,23 +24,6 @@ const demoCodes: SignInCodes = {
   },
 };
 
-/** Takes a use from each limiter or from none, and gives the way to hand them back. */
-async function takeAll(claims: [Limiter, subject: string][]): Promise<() => Promise<void>> {
-  const refunds: (() => Promise<void>)[] = [];
-  const refundAll = async () => {
-    for (const refund of refunds) await refund();
-  };
-  for (const [limiter, subject] of claims) {
-    const admission = await limiter.take({ subject });
-    if (!admission.allowed) {
-      await refundAll();
-      throw new ApiError('too_many_codes', { retryAfterMs: admission.retryAfterMs });
-    }
-    refunds.push(admission.refund);
-  }
-  return refundAll;
-}
-
 function randomCodes({ db, sealer, config }: Context): SignInCodes {
   const sendCode = createCodeSender(config);
   const byClient = createLimiter(db, { name: 'codes by client', limit: 100, windowMs: millisecondsInHour });
@@ -51,18 +34,20 @@ function randomCodes({ db, sealer, config }: Context): SignInCodes {
 
   return {
     async send(email, language, request) {
-      const refund = await takeAll([
-        [byClient, sealer.digest(request.ip)],
-        [hourly, email],
-        [daily, email],
+      const use = await takeFromAll([
+        [byClient, { subject: sealer.digest(request.ip) }],
+        [hourly, { subject: email }],
+        [daily, { subject: email }],
       ]);
+      if (!use.allowed) throw new ApiError('too_many_codes', { retryAfterMs: use.retryAfterMs });
+
       const code = String(randomInt(1_000_000)).padStart(6, '0');
       try {
         await sendCode(email, code, language);
       } catch (error) {
         // The mail server's own words may quote the address.
         request.log.error({ reason: (error as NodeJS.ErrnoException).code }, 'A sign-in code could not be sent');
-        await refund();
+        await use.refund();
         throw new ApiError('mail_unavailable');
       }
 

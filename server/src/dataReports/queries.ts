@@ -23,13 +23,14 @@ export async function readDataReport(storage: Storage, userId: string, id: strin
 }
 
 /** A report names its product itself, so it outlives its scan. */
-export async function addDataReport(write: AccountWrite, { id, scanId, note }: DataReport): Promise<void> {
+export async function addDataReport(write: AccountWrite, report: DataReport): Promise<void> {
+  const { id, scanId, note } = report;
   const { db, sealer, userId } = write;
   const held = await db.selectFrom('data_reports').select('user_id').where('id', '=', id).executeTakeFirst();
   if (held?.user_id === userId) return;
   if (held) throw new ApiError('not_found');
-  const scan = await resolveScan(write, scanId);
-  if (!scan) throw new ApiError('deleted');
+  const productKey = (await resolveScan(write, scanId))?.productKey ?? report.productKey;
+  if (!productKey) throw new ApiError('invalid_input', { message: 'That scan has been deleted, so give productKey.' });
 
   const row = { id, user_id: userId };
   await db
@@ -37,7 +38,7 @@ export async function addDataReport(write: AccountWrite, { id, scanId, note }: D
     .values({
       ...row,
       scan_id: scanId,
-      product_key: scan.productKey,
+      product_key: productKey,
       status: 'open',
       created_at: new Date().toISOString(),
       sealed_note: sealer.seal(row, 'sealed_note', note),

@@ -21,6 +21,24 @@ export interface Limiter {
   take: (spender?: Spender) => Promise<Admission>;
 }
 
+type Refusal = Extract<Admission, { allowed: false }> & { spender: Spender };
+
+/** Takes a use from each limiter or from none. A refusal says whose limit it was. */
+export async function takeFromAll(
+  claims: [Limiter, Spender][],
+): Promise<Extract<Admission, { allowed: true }> | Refusal> {
+  const refunds: (() => Promise<void>)[] = [];
+  const refund = async () => {
+    for (const refundOne of refunds) await refundOne();
+  };
+  for (const [limiter, spender] of claims) {
+    const admission = await limiter.take(spender);
+    if (!admission.allowed) return refund().then(() => ({ ...admission, spender }));
+    refunds.push(admission.refund);
+  }
+  return { allowed: true, refund };
+}
+
 /**
  * A limit that every server on the database shares. It remembers when each use ends, so the window slides:
  * a counter that resets would let twice the limit through around the reset.

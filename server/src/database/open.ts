@@ -6,16 +6,26 @@ import { postgresDialect } from './postgres';
 import { sqliteDialect } from './sqlite';
 import type { Db, Tables } from './tables';
 
+/** The app gives up on a call after 15 seconds, and must hear of an outage before that. */
+const LONGEST_QUERY_MS = 10_000;
+
+async function migrate(db: Db): Promise<void> {
+  const { error } = await new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } }).migrateToLatest();
+  await db.destroy();
+  if (error) throw error as Error;
+}
+
 /** Opens PostgreSQL if it has an address and SQLite if not, and migrates it. Servers may do so at the same time. */
 export async function openDatabase({ databaseUrl, dataDir }: Pick<Config, 'databaseUrl' | 'dataDir'>): Promise<Db> {
-  let db: Db | undefined;
+  const connect = (longestQueryMs: number) =>
+    new Kysely<Tables>({
+      dialect: databaseUrl ? postgresDialect(databaseUrl, longestQueryMs) : sqliteDialect(dataDir),
+    });
   try {
-    db = new Kysely<Tables>({ dialect: databaseUrl ? postgresDialect(databaseUrl) : sqliteDialect(dataDir) });
-    const { error } = await new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } }).migrateToLatest();
-    if (error) throw error as Error;
-    return db;
+    // A migration may take any time.
+    await migrate(connect(0));
+    return connect(LONGEST_QUERY_MS);
   } catch (cause) {
-    await db?.destroy();
     const place = databaseUrl ? 'at DATABASE_URL' : `in ${dataDir}`;
     throw new SetupError(`The database ${place} could not be opened: ${String(cause)}`, { cause });
   }

@@ -49,7 +49,7 @@ export const productRoutes: Routes = (app, context) => {
       // Only a database's record says what kind of product it is, so a label by itself has no alternatives.
       if (isPhotoKey(productKey)) return { products: [] };
       const { key } = readBarcode(productKey);
-      return { products: await findAlternatives(services, key, { userId: user.id, memberIds: members, country }) };
+      return findAlternatives(services, key, { userId: user.id, memberIds: members, country });
     },
   );
 };

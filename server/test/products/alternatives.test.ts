@@ -142,6 +142,14 @@ it('offers what it has while searches fail, and reads still work', async () => {
   expect((await scan(codeOf(77))).status).toBe(404);
 });
 
+it('tells a search that failed from one that found nothing', async () => {
+  const { ask, provider } = await shopWith([]);
+  provider.fail('overloaded');
+  expect(await ok(ask())).toEqual({ products: [], searchFailed: true });
+  provider.fail();
+  expect(await ok(ask())).toEqual({ products: [] });
+});
+
 it('searches within a budget of their own', async () => {
   const { provider, shopper, stock } = await shopForTest({ OFF_SEARCHES_PER_MINUTE: '3' });
   await addProfile(shopper);

@@ -10,11 +10,10 @@ interface Props {
   onClose: () => void;
 }
 
-/** It closes before the chosen item acts, so that the item may open a sheet of its own. */
 export function MenuSheet({ title, items, onClose }: Props) {
   const choose = ({ onPress }: MenuItem) => {
     onClose();
-    setTimeout(onPress);
+    onPress();
   };
   return (
     <Sheet title={title} onClose={onClose}>

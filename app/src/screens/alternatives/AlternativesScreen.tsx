@@ -12,17 +12,18 @@ export function AlternativesScreen({ navigation, route: { params } }: ScreenProp
   const name = useProductName()(useKnownProduct(params.productKey) ?? params);
   const online = useOnline();
   const { healthDataGranted } = useFamily();
-  const { alternatives, error, isFetching, refetch } = useAlternatives(params);
+  const { alternatives, searchFailed, error, isFetching, refetch } = useAlternatives(params);
 
   function body() {
     if (isFetching) return <Waiting label={t('alternativesScreen.searching')} />;
-    if (!alternatives) {
+    if (!alternatives || (alternatives.length === 0 && searchFailed)) {
+      const cause = error ? wordError(error) : t('common:failure.provider_unavailable');
       return (
         <EmptyState
           icon="cloud-offline-outline"
           tone="neutral"
           title={t(online ? 'alternativesScreen.failed' : 'common:needsConnection')}
-          body={online ? wordError(error) : t('alternativesScreen.offline')}
+          body={online ? cause : t('alternativesScreen.offline')}
         >
           <Button label={t('common:retry')} onPress={refetch} />
         </EmptyState>

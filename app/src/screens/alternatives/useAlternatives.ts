@@ -26,14 +26,15 @@ export function useAlternatives({ productKey, memberIds }: Check) {
         country: getLocales()[0].regionCode?.match(/^[A-Z]{2}$/)?.[0],
       };
       const reply = await account.api.request({ path: '/alternatives', query, reply: alternativesSchema });
-      return account.products.remember(valueOrThrow(reply).products);
+      const { products, searchFailed } = valueOrThrow(reply);
+      return { products: await account.products.remember(products), searchFailed };
     },
   });
 
   // This device may know more than the server did, such as an allergy whose save is in dispute.
-  const alternatives = data?.flatMap((product) => {
+  const alternatives = data?.products.flatMap((product) => {
     const assessment = assess(product, family, memberIds);
     return assessment && assessment.level !== 'conflict' ? [{ product, assessment }] : [];
   });
-  return { alternatives, error, isFetching, refetch };
+  return { alternatives, searchFailed: data?.searchFailed, error, isFetching, refetch };
 }

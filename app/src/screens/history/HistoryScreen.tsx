@@ -8,8 +8,8 @@ import { useAction } from '../../hooks/useAction';
 import { useProductName } from '../../i18n/useProductName';
 import { AdPlaceholder } from '../../premium';
 import type { ScanRow } from '../../services/account';
+import { orToast } from '../../stores/orToast';
 import { SPACE } from '../../theme';
-import { orToast } from '../journal/orToast';
 import { useAddToJournal } from '../journal/useAddToJournal';
 import { SyncBanner } from '../sync/SyncBanner';
 import { HistoryRow } from './HistoryRow';
@@ -76,7 +76,8 @@ export function HistoryScreen() {
     >
       <Column gap={SPACE.tight} style={styles.filters}>
         <SearchField
-          label={t('search')}
+          label={t('searchLabel')}
+          placeholder={t('search')}
           value={filter.search}
           onChange={(search) => setFilter({ ...filter, search })}
         />

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, Notice, Waiting } from '../../components';
+import { Button, EmptyState, Notice, RetryNotice, Waiting } from '../../components';
 import { useSyncStatus } from '../../hooks/data';
-import { wordError } from '../../i18n/failureWording';
 import type { useScanList } from './useScanList';
 
 interface Props {
@@ -14,17 +13,11 @@ interface Props {
 
 /** What follows the last row: more to come, a failure, or why there are no rows. */
 export function ListEnd({ list, isEmpty, onClearFilter }: Props) {
-  const { t } = useTranslation(['history', 'common']);
+  const { t } = useTranslation('history');
   const navigation = useNavigation();
   const { catchingUp, online } = useSyncStatus();
 
-  if (list.error) {
-    return (
-      <Notice tone="conflict" message={wordError(list.error)}>
-        <Button kind="outline" label={t('common:retry')} onPress={list.retry} />
-      </Notice>
-    );
-  }
+  if (list.error) return <RetryNotice error={list.error} onRetry={list.retry} />;
   if (!list.complete) return <Waiting label={onClearFilter && t('searching')} />;
   if (catchingUp) return online ? <Waiting label={t('catchingUp')} /> : <Notice message={t('incomplete')} />;
   if (!isEmpty) return null;

@@ -1,7 +1,8 @@
-import { isPhotoKey, nameOf, type KnownProduct, type Level } from '@scanner/core/model';
-import { foldText } from '@scanner/core/text';
+import { productText, searchWords } from '@scanner/core/journal';
+import { isPhotoKey, type KnownProduct, type Level } from '@scanner/core/model';
 import { assess, type Family } from '@scanner/core/verdict';
 import type { Account, RowPage, ScanRow } from '../../services/account';
+import { mapInSlices } from '../../services/slices';
 
 export interface ScanFilter {
   search: string;
@@ -10,27 +11,16 @@ export interface ScanFilter {
 
 /** Few enough to decrypt between two frames. */
 const SCANS_PER_READ = 200;
-/** The longest that sifting holds the thread, so that typing and scrolling go on. */
-const TURN_MS = 12;
 
-const searchTexts = new WeakMap<KnownProduct, string>();
-
-function searchTextOf(product: KnownProduct): string {
-  let text = searchTexts.get(product);
-  if (text === undefined) {
-    const barcode = isPhotoKey(product.productKey) ? '' : product.productKey;
-    text = foldText([nameOf(product), product.record?.brand, barcode].join(' '));
-    searchTexts.set(product, text);
-  }
-  return text;
-}
-
-export const isFiltering = ({ search, level }: ScanFilter): boolean => level !== undefined || search.trim() !== '';
+export const isFiltering = ({ search, level }: ScanFilter): boolean =>
+  level !== undefined || searchWords(search).length > 0;
 
 function matcherFor({ search, level }: ScanFilter, family: Family): (row: ScanRow) => boolean {
-  const words = foldText(search).split(/\s+/).filter(Boolean);
+  const words = searchWords(search);
+  const hasWord = (product: KnownProduct, word: string) =>
+    productText(product).includes(word) || (!isPhotoKey(product.productKey) && product.productKey.includes(word));
   return ({ scan, product }) =>
-    words.every((word) => searchTextOf(product).includes(word)) &&
+    words.every((word) => hasWord(product, word)) &&
     (!level || assess(product, family, scan.memberIds)?.level === level);
 }
 
@@ -55,18 +45,14 @@ export function createScanFinder({ scans, products }: Account) {
 
     const matches = matcherFor(filter, family);
     const found: RowPage<ScanRow> = { rows: [], next: cursor };
-    let turnEnds = 0;
     do {
       const { rows, next } = await readPage(found.next);
-      for (const kept of rows) {
-        if (Date.now() > turnEnds) {
-          await new Promise((resolve) => setTimeout(resolve));
-          if (signal?.aborted) throw new Error('The search was abandoned.');
-          turnEnds = Date.now() + TURN_MS;
-        }
+      const sifted = await mapInSlices(rows, (kept) => {
         const row = { ...kept, product: products.peek(kept.scan.productKey) ?? kept.product };
-        if (matches(row)) found.rows.push(row);
-      }
+        return matches(row) ? [row] : [];
+      });
+      if (signal?.aborted) throw new Error('The search was abandoned.');
+      found.rows.push(...sifted.flat());
       found.next = next;
     } while (found.rows.length === 0 && found.next !== undefined && cursor !== undefined);
     return found;

@@ -3,8 +3,8 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../hooks/data';
 import type { ScanRow } from '../../services/account';
+import { orToast } from '../../stores/orToast';
 import { toast } from '../../stores/toast';
-import { orToast } from '../journal/orToast';
 
 /** Opening and deleting scans. A deleted row goes at once, since a long filtered list takes a while to read again. */
 export function useScanActions() {

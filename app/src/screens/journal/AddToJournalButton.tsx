@@ -5,8 +5,8 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { Button } from '../../components';
 import { useStoreQuery } from '../../hooks/data';
 import { useAction } from '../../hooks/useAction';
+import { orToast } from '../../stores/orToast';
 import { editPurchases } from './edit/editing';
-import { orToast } from './orToast';
 import { useAddToJournal } from './useAddToJournal';
 
 interface Props {

@@ -1,24 +1,15 @@
 import type { MemberVerdict } from '@scanner/core/verdict';
 import { useTranslation } from 'react-i18next';
 import { Text } from '../../components';
-import { wordReason } from '../../i18n/reasonWording';
+import { useReasonLines } from '../../i18n/useReasonLines';
 
 /** A line for each member: why this is a Conflict for them. */
 export function ConflictLines({ conflicts }: { conflicts: readonly MemberVerdict[] }) {
-  const { t } = useTranslation(['journal', 'result']);
-  const { t: ruleWording } = useTranslation('rules');
-
-  return conflicts.map(({ member, reasons, aiFindings }) => {
-    const headlines = [
-      ...reasons.flatMap((reason) => (reason.level === 'conflict' ? wordReason(reason, ruleWording).headline : [])),
-      ...aiFindings.flatMap(({ level, ingredient }) =>
-        level === 'conflict' ? t('result:aiReason', { ingredient }) : [],
-      ),
-    ];
-    return (
-      <Text key={member.id} variant="small" color="conflict">
-        {`${headlines.join(', ')} – ${t('conflictFor', { names: member.name })}`}
-      </Text>
-    );
-  });
+  const { t } = useTranslation('journal');
+  const { headlines } = useReasonLines();
+  return conflicts.map((verdict) => (
+    <Text key={verdict.member.id} variant="small" color="conflict">
+      {`${headlines(verdict).join(', ')} – ${t('conflictFor', { names: verdict.member.name })}`}
+    </Text>
+  ));
 }

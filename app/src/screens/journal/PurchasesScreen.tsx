@@ -1,6 +1,6 @@
 import { habitOf } from '@scanner/core/journal';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Column, EmptyState, ProductSummary, Screen, Text, Waiting } from '../../components';
+import { Button, Card, Column, EmptyState, ProductSummary, RetryNotice, Screen, Text, Waiting } from '../../components';
 import { useKnownProduct } from '../../hooks/data';
 import type { ScreenProps } from '../../navigation/types';
 import { usePremium } from '../../premium';
@@ -8,7 +8,6 @@ import { SyncBanner } from '../sync/SyncBanner';
 import { EntryList } from './entries/EntryList';
 import { useEntryActions } from './entries/useEntryActions';
 import { LockedJournal } from './LockedJournal';
-import { ReadFailure } from './ReadFailure';
 import { useProductEntries } from './reading/useProductEntries';
 import { useHabitWording } from './useHabitWording';
 
@@ -26,7 +25,7 @@ export function PurchasesScreen({ navigation, route: { params } }: ScreenProps<'
   const header = (
     <Column>
       <SyncBanner />
-      {error && <ReadFailure error={error} onRetry={refetch} />}
+      {error && <RetryNotice error={error} onRetry={refetch} />}
       <Card>
         {product && <ProductSummary product={product} />}
         {wording && (

@@ -4,9 +4,9 @@ import { assess } from '@scanner/core/verdict';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../hooks/data';
 import { usePremium } from '../../premium';
+import { orToast } from '../../stores/orToast';
 import { toast } from '../../stores/toast';
 import { editPurchases } from './edit/editing';
-import { orToast } from './orToast';
 
 export interface Bought {
   product: KnownProduct;

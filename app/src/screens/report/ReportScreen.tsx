@@ -11,7 +11,7 @@ import { MonthReport } from './MonthReport';
 export function ReportScreen({ navigation, route }: ScreenProps<'Report'>) {
   const { t } = useTranslation('report');
   const { isPremium, requirePremium } = usePremium();
-  const { data: months = [] } = useStoreQuery(['months'], ['journal'], ({ journal }) => journal.months());
+  const { data: months = [] } = useStoreQuery(['monthsWithEntries'], ['journal'], ({ journal }) => journal.months());
   const { month = thisMonth() } = route.params;
 
   useEffect(() => void requirePremium(), [requirePremium]);

@@ -68,7 +68,9 @@ export function ProductResult({ product, memberIds, ensureScan, onPhotograph, on
           <Button kind="outline" icon="scan-outline" label={t('rescan')} onPress={onRescan} />
         </>
       )}
-      {reporting && <ReportDataSheet ensureScan={ensureScan} onClose={() => setReporting(false)} />}
+      {reporting && (
+        <ReportDataSheet productKey={product.productKey} ensureScan={ensureScan} onClose={() => setReporting(false)} />
+      )}
     </>
   );
 }

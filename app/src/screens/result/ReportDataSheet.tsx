@@ -11,11 +11,12 @@ import { toast } from '../../stores/toast';
 const formSchema = dataReportSchema.pick({ note: true });
 
 interface Props {
+  productKey: string;
   ensureScan: () => Promise<string>;
   onClose: () => void;
 }
 
-export function ReportDataSheet({ ensureScan, onClose }: Props) {
+export function ReportDataSheet({ productKey, ensureScan, onClose }: Props) {
   const { t } = useTranslation('result');
   const { scans } = useAccount();
   const { control, handleSubmit, getValues } = useForm({
@@ -24,7 +25,7 @@ export function ReportDataSheet({ ensureScan, onClose }: Props) {
   });
 
   const { run, busy, error } = useAction(async ({ note }: { note: string }) => {
-    await scans.reportWrongData(await ensureScan(), note);
+    await scans.reportWrongData({ scanId: await ensureScan(), productKey, note });
     onClose();
     toast(t('report.sent'));
   });

@@ -1,8 +1,8 @@
 import { LEVELS, tallyLevels } from '@scanner/core/model';
 import { useTranslation } from 'react-i18next';
 import { Button, IconButton, Inline, LEVEL_ICONS, Notice, Screen, Section, Tag } from '../../components';
+import { orToast } from '../../stores/orToast';
 import { DayField, ShopField } from '../journal/form';
-import { orToast } from '../journal/orToast';
 import { itemCount, type Basket } from './basket';
 import { BasketRow } from './BasketRow';
 import { useSaveForm } from './useSaveForm';

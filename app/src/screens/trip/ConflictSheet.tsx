@@ -1,11 +1,11 @@
-import { conflictsOf, memberIdsOf } from '@scanner/core/journal';
+import { conflictsOf, memberIdsOf, namesOf } from '@scanner/core/journal';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Column, Inline, LevelRing, Notice, ProductSummary, Sheet, Text } from '../../components';
 import { useAction } from '../../hooks/useAction';
+import { useReasonLines } from '../../i18n/useReasonLines';
 import type { Item } from './items';
-import { namesIn, useReasonLines } from './useReasonLines';
 import type { Trip } from './useTrip';
 
 interface Props {
@@ -26,7 +26,7 @@ export function ConflictSheet({ item, trip, onPostpone }: Props) {
 
   return (
     <Sheet
-      title={t('conflict.title', { names: namesIn(conflicts) })}
+      title={t('conflict.title', { names: namesOf(conflicts) })}
       onClose={onPostpone}
       footer={
         <>

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { Column, Text } from '../../components';
 import { useFamily } from '../../hooks/data';
 import { useFormats } from '../../i18n/useFormats';
+import { useReasonLines } from '../../i18n/useReasonLines';
 import { caveatsOf } from '../result/caveats';
 import type { Judged } from './items';
-import { useReasonLines } from './useReasonLines';
 
 const REASONS_SHOWN = 2;
 

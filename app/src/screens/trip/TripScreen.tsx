@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, Screen } from '../../components';
@@ -23,6 +23,11 @@ export function TripScreen({ navigation }: ScreenProps<'Trip'>) {
   const asked = trip.undecided.find(({ scanId }) => !postponedIds.includes(scanId));
   const showBasket = (ids: string[] = []) => setView({ shows: 'basket', postponedIds: ids });
   const leave = () => navigation.goBack();
+
+  // The system's back button and swipe lead where the basket's own does: to the camera.
+  usePreventRemove(view.shows === 'basket' && trip.basket !== null && !trip.error, ({ data: { action } }) =>
+    action.type === 'POP_TO' ? navigation.dispatch(action) : setView(CAMERA),
+  );
 
   if (trip.error) {
     return (

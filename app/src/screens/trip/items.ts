@@ -1,5 +1,5 @@
 import { conflictsOf } from '@scanner/core/journal';
-import { assess, type Assessment, type Family, type MemberVerdict } from '@scanner/core/verdict';
+import { assess, chosenMembers, type Assessment, type Family, type MemberVerdict } from '@scanner/core/verdict';
 import type { CachedProduct } from '../../services/account';
 import type { BasketLine } from './basket';
 
@@ -18,8 +18,7 @@ export type Item = BasketLine & Judged;
 
 export function judge(product: CachedProduct, family: Family, chosenIds: string[]): Judged {
   const everyone = family.profiles.map(({ id }) => id);
-  const remaining = everyone.filter((id) => chosenIds.includes(id));
-  const memberIds = [remaining, everyone].find((ids) => ids.length > 0) ?? chosenIds;
+  const memberIds = everyone.length > 0 ? chosenMembers(family, chosenIds).map(({ id }) => id) : chosenIds;
   const leftOut = everyone.filter((id) => !memberIds.includes(id));
   return {
     product,

@@ -16,7 +16,5 @@ export function createBasket({ replica }: AccountContext) {
     /** Reads, revises and stores in one turn, so that quick changes never overwrite each other. Null clears it. */
     update: <Basket>(schema: z.ZodType<Basket>, revise: (basket: Basket | null) => Basket | null) =>
       replica.update(async (draft) => (draft.basket = revise(schema.nullable().parse(await readBasket(draft.rows))))),
-
-    set: (basket: unknown): Promise<void> => replica.update((draft) => void (draft.basket = basket ?? null)),
   };
 }

@@ -74,9 +74,6 @@ export function createJournal({ replica, clock, random }: AccountContext) {
 
     /** `month` is YYYY-MM. Every list is newest first: by day, then by when the entry was made. */
     inMonth: (month: string): Promise<PurchaseRow[]> => inRange({ from: month, before: endOf(month) }),
-    /** Both days are included. */
-    between: (firstDay: string, lastDay: string): Promise<PurchaseRow[]> =>
-      inRange({ from: firstDay, before: endOf(lastDay) }),
     ofProduct: (productKey: string): Promise<PurchaseRow[]> => inRange({ productKey }),
     /** The months that have entries, newest first. */
     months: (): Promise<string[]> => replica.read((rows) => rows.months('purchase')),

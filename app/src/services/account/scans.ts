@@ -1,4 +1,4 @@
-import { dataReportSchema, scanSchema, type Scan } from '@scanner/core/model';
+import { dataReportSchema, scanSchema, type DataReport, type Scan } from '@scanner/core/model';
 import type { Draft } from '../sync/draft';
 import { awaitLookups } from '../sync/records';
 import type { AccountContext } from './context';
@@ -29,9 +29,9 @@ export function createScans({ replica, clock, random }: AccountContext, hasRecen
     remove: (id: string): Promise<void> => replica.update((draft) => draft.queue([{ type: 'removeScan', id }])),
     /** Undoes a delete. A deleted id is final, so the scan returns to its place under a new one. */
     restore: (scan: Scan): Promise<Scan> => add(scan),
-    reportWrongData: (scanId: string, note: string): Promise<void> =>
+    reportWrongData: (report: Required<Omit<DataReport, 'id'>>): Promise<void> =>
       replica.update((draft) =>
-        draft.queue([{ type: 'reportData', report: dataReportSchema.parse({ id: random.id(), scanId, note }) }]),
+        draft.queue([{ type: 'reportData', report: dataReportSchema.parse({ ...report, id: random.id() }) }]),
       ),
   };
 }

@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 import { Button, Sheet, Text } from '../../components';
+import { MayOverlayContext } from '../../components/sheetTurns';
 import type { Question } from './question';
 
 const useOpenQuestion = create<{ open?: Question & { answer: (confirmed: boolean) => void } }>(() => ({}));
@@ -14,17 +15,19 @@ export function DialogHost() {
   const { open } = useOpenQuestion();
   if (!open) return null;
   return (
-    <Sheet
-      title={open.title}
-      onClose={() => open.answer(false)}
-      footer={
-        <>
-          <Button kind="danger" label={open.confirm} onPress={() => open.answer(true)} />
-          <Button kind="outline" label={open.cancel} onPress={() => open.answer(false)} />
-        </>
-      }
-    >
-      <Text>{open.message}</Text>
-    </Sheet>
+    <MayOverlayContext value>
+      <Sheet
+        title={open.title}
+        onClose={() => open.answer(false)}
+        footer={
+          <>
+            <Button kind="danger" label={open.confirm} onPress={() => open.answer(true)} />
+            <Button kind="outline" label={open.cancel} onPress={() => open.answer(false)} />
+          </>
+        }
+      >
+        <Text>{open.message}</Text>
+      </Sheet>
+    </MayOverlayContext>
   );
 }

@@ -1,5 +1,6 @@
+import type { Alternatives } from '@scanner/core/api';
 import { isSample, LIMITS, severity, type KnownProduct, type Level, type Product } from '@scanner/core/model';
-import { assess, type Family } from '@scanner/core/verdict';
+import { assess, chosenMembers, type Family } from '@scanner/core/verdict';
 import type { Context } from '../../context';
 import { loadKnownProducts } from '../../productNotes/knownProducts';
 import { loadFamily } from '../../profiles/queries';
@@ -32,10 +33,9 @@ const WAIT_FOR_SEARCH_MS = 3_000;
 const NUTRIENTS = ['sugarPer100g', 'saltPer100g'] as const;
 
 /** The allergens that are sure to be a Conflict for someone chosen. Typed ones are left to the rules. */
-function allergensOf({ family: { profiles, healthDataGranted }, memberIds }: Search): number {
-  const chosen = profiles.filter(({ id }) => memberIds.includes(id));
-  const members = chosen.length > 0 ? chosen : profiles;
-  return allergenBits((allergen) => healthDataGranted && members.some(({ allergies }) => allergies.includes(allergen)));
+function allergensOf({ family, memberIds }: Search): number {
+  const members = family.healthDataGranted ? chosenMembers(family, memberIds) : [];
+  return allergenBits((allergen) => members.some(({ allergies }) => allergies.includes(allergen)));
 }
 
 /** A candidate that is safer than the scanned product, and so a Conflict for nobody, with what it is ranked by. */
@@ -86,17 +86,17 @@ async function searchCatalogue(context: Context, search: Search): Promise<Produc
 
 /**
  * Asks the provider for the closest kind and for the widest, as every hazelnut spread will fail a nut allergy alike.
- * The question names no allergen, so the provider learns nothing of the family. Says whether anything new came.
+ * The question names no allergen, so the provider learns nothing of the family.
  */
-async function topUp(provider: Provider, { scanned, countryTag, userId }: Search): Promise<boolean> {
-  if (scanned.category !== 'food' || isSample(scanned)) return false;
+async function topUp(provider: Provider, { scanned, countryTag, userId }: Search) {
+  if (scanned.category !== 'food' || isSample(scanned)) return {};
   let isNew = false;
   const fetchKind = async (kind: string) => {
     if ((await provider.fetchKind(kind, countryTag, userId)) === 'just_now') isNew = true;
   };
   const kinds = kindsOf(scanned).filter((_, index, all) => index === 0 || index === all.length - 1);
-  await Promise.all(kinds.map((kind) => waitForProvider(fetchKind(kind), WAIT_FOR_SEARCH_MS)));
-  return isNew;
+  const failures = await Promise.all(kinds.map((kind) => waitForProvider(fetchKind(kind), WAIT_FOR_SEARCH_MS)));
+  return { isNew, failed: failures.some(Boolean) };
 }
 
 /** Safer products of the same kind as one that the catalogue holds, the closest kind first. */
@@ -104,15 +104,17 @@ export async function findAlternatives(
   services: Context & { provider: Provider },
   key: string,
   wish: Wish,
-): Promise<Product[]> {
+): Promise<Alternatives> {
   const family = await loadFamily(services, wish.userId);
   const known = (await loadKnownProducts(services, wish.userId, [key])).get(key);
   const scannedLevel = known && assess(known, family, wish.memberIds)?.level;
-  if (!known?.record || !scannedLevel || scannedLevel === 'suitable') return [];
+  if (!known?.record || !scannedLevel || scannedLevel === 'suitable') return { products: [] };
 
   const countryTag = wish.country && countryTagOf(wish.country);
   const search = { ...wish, scanned: known.record, scannedLevel, family, countryTag };
   const found = await searchCatalogue(services, search);
-  const isThin = found.length < LIMITS.alternatives;
-  return isThin && (await topUp(services.provider, search)) ? searchCatalogue(services, search) : found;
+  if (found.length >= LIMITS.alternatives) return { products: found };
+
+  const { isNew, failed } = await topUp(services.provider, search);
+  return { products: isNew ? await searchCatalogue(services, search) : found, searchFailed: failed || undefined };
 }

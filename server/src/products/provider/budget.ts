@@ -1,5 +1,5 @@
 import type { Config } from '../../config';
-import { createLimiter, type Limiter } from '../../database/limiter';
+import { createLimiter, takeFromAll, type Limiter, type Spender } from '../../database/limiter';
 import type { Db } from '../../database/tables';
 import { BudgetSpent } from './failure';
 
@@ -20,9 +20,8 @@ export function createBudget(db: Db, { readsPerMinute, searchesPerMinute }: Conf
     createLimiter(db, { name: `provider_${name}`, limit: Math.max(1, Math.floor(perMinute)), windowMs: WINDOW_MS });
 
   const reads = limiter('reads', readsPerMinute);
-  const accountReads = limiter('account_reads', readsPerMinute * ACCOUNT_SHARE);
   const budgets: Record<Purpose, { account: Limiter; shared: Limiter[] }> = {
-    read: { account: accountReads, shared: [reads] },
+    read: { account: limiter('account_reads', readsPerMinute * ACCOUNT_SHARE), shared: [reads] },
     refresh: {
       account: limiter('account_refreshes', readsPerMinute * REFRESH_SHARE * ACCOUNT_SHARE),
       shared: [limiter('refreshes', readsPerMinute * REFRESH_SHARE), reads],
@@ -35,15 +34,7 @@ export function createBudget(db: Db, { readsPerMinute, searchesPerMinute }: Conf
 
   return async (purpose, userId) => {
     const { account, shared } = budgets[purpose];
-    const refunds: (() => Promise<void>)[] = [];
-    for (const limit of [account, ...shared]) {
-      const spender = limit === account ? { userId } : {};
-      const admission = await limit.take(spender);
-      if (!admission.allowed) {
-        for (const refund of refunds) await refund();
-        throw new BudgetSpent(admission.retryAfterMs, spender.userId);
-      }
-      refunds.push(admission.refund);
-    }
+    const use = await takeFromAll([[account, { userId }], ...shared.map((limit): [Limiter, Spender] => [limit, {}])]);
+    if (!use.allowed) throw new BudgetSpent(use.retryAfterMs, use.spender.userId);
   };
 }

@@ -8,9 +8,9 @@ import { useAction } from '../../../hooks/useAction';
 import { useFormats } from '../../../i18n/useFormats';
 import { useProductName } from '../../../i18n/useProductName';
 import { shareFile } from '../../../services/sharing/shareFile';
+import { mapInSlices } from '../../../services/slices';
+import { orToast } from '../../../stores/orToast';
 import { dismissToast, toast } from '../../../stores/toast';
-import { orToast } from '../orToast';
-import { mapInSlices } from '../reading/slices';
 
 /** Shares the month on the screen, or every month, as a CSV file. */
 export function ExportButton({ month, months }: { month: string; months: readonly string[] }) {

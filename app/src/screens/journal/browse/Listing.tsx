@@ -1,14 +1,13 @@
 import type { EntryFilter } from '@scanner/core/journal';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Column, EmptyState, Notice, Text, Waiting } from '../../../components';
+import { Button, Column, EmptyState, Notice, RetryNotice, Text, Waiting } from '../../../components';
 import { MonthPicker } from '../../../components/list';
 import { useSyncStatus } from '../../../hooks/data';
 import { useFormats } from '../../../i18n/useFormats';
 import { SyncBanner } from '../../sync/SyncBanner';
 import { CupboardCard } from '../cupboard/CupboardCard';
 import { EntryList } from '../entries/EntryList';
-import { ReadFailure } from '../ReadFailure';
 import { useListedEntries } from '../reading/useListedEntries';
 import { MonthSummary } from './MonthSummary';
 import { TripButton } from './TripButton';
@@ -65,7 +64,7 @@ export const Listing = memo(function Listing({ month, months, onMonth, typed, fi
     <Column>
       <SyncBanner />
       {catchingUp && entries.length > 0 && <Notice icon="cloud-download-outline" message={t('catchingUp')} />}
-      {error !== undefined && <ReadFailure error={error} onRetry={retry} />}
+      {error !== undefined && <RetryNotice error={error} onRetry={retry} />}
       {!searching && (
         <>
           {!filtering && <CupboardCard />}

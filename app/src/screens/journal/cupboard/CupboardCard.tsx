@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Column, IconTile, Inline, Notice, Text } from '../../../components';
-import { orToast } from '../orToast';
+import { orToast } from '../../../stores/orToast';
 import { AlertRow } from './AlertRow';
 import { reviewCupboard, useAcknowledge, useCupboard } from './useCupboard';
 

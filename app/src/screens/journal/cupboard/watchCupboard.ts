@@ -1,7 +1,7 @@
 import { assessEntry, checkCupboard, firstCupboardDay, type CupboardAlert } from '@scanner/core/journal';
 import type { Family } from '@scanner/core/verdict';
 import type { Account, PurchaseRow } from '../../../services/account';
-import { mapInSlices } from '../reading/slices';
+import { mapInSlices } from '../../../services/slices';
 
 /** The screen that caused a change is drawn first, and a burst of changes gets one check. */
 const SETTLING_MS = 400;

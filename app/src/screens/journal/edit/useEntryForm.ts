@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { calendarDay, changesTo, membersOf, typedDay } from '@scanner/core/journal';
+import { calendarDay, changesTo, typedDay } from '@scanner/core/journal';
 import type { Purchase, PurchaseFields } from '@scanner/core/model';
+import { chosenMembers } from '@scanner/core/verdict';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +17,7 @@ export function useEntryForm(purchase: Purchase) {
   const family = useFamily();
   const [gone, setGone] = useState(false);
   const [opened] = useState(() => {
-    const memberIds = membersOf(purchase, family).map(({ id }) => id);
+    const memberIds = chosenMembers(family, purchase.memberIds).map(({ id }) => id);
     return { ...purchase, memberIds: memberIds.length > 0 ? memberIds : purchase.memberIds };
   });
   // An entry made further east can be of a day that has not begun here, and must stay editable.

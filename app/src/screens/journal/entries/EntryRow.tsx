@@ -1,4 +1,5 @@
-import { levelOfEntry, membersOf } from '@scanner/core/journal';
+import { levelOfEntry } from '@scanner/core/journal';
+import { chosenMembers } from '@scanner/core/verdict';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ProductRow, SwipeToDelete } from '../../../components/list';
@@ -18,7 +19,7 @@ function Row({ entry, title, selected, onGesture }: Props) {
   const { t } = useTranslation('journal');
   const family = useFamily();
   const { purchase, product, unsent } = entry;
-  const members = membersOf(purchase, family);
+  const members = chosenMembers(family, purchase.memberIds);
   const isForAll = members.length > 2 && members.length === family.profiles.length;
   const who = isForAll ? t('everyone') : members.map(({ name }) => name).join(', ');
   return (

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../../hooks/data';
 import type { PurchaseRow } from '../../../services/account';
+import { orToast } from '../../../stores/orToast';
 import { toast } from '../../../stores/toast';
 import { editPurchases } from '../edit/editing';
-import { orToast } from '../orToast';
 import { useAddToJournal } from '../useAddToJournal';
 
 type Entries = readonly PurchaseRow[];

@@ -1,5 +1,5 @@
 import { startTransition, useEffect, useMemo, useState } from 'react';
-import { giveWay, mapSlice } from './slices';
+import { giveWay, mapSlice } from '../../../services/slices';
 
 /** Each showing is a render, so not every slice gets one. */
 const SHOW_EVERY_MS = 150;

@@ -1,7 +1,7 @@
 import { monthOf } from '@scanner/core/journal';
 import { createStore } from 'zustand/vanilla';
 import type { Account, Change, PurchaseRow } from '../../../services/account';
-import { giveWay } from './slices';
+import { giveWay } from '../../../services/slices';
 
 export interface WholeJournal {
   /** Newest first. */

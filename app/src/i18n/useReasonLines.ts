@@ -1,6 +1,6 @@
 import type { MemberVerdict } from '@scanner/core/verdict';
 import { useTranslation } from 'react-i18next';
-import { wordReason } from '../../i18n/reasonWording';
+import { wordReason } from './reasonWording';
 
 /** Short wording for why members got their levels, for places with no room for the whole Result. */
 export function useReasonLines() {
@@ -31,6 +31,3 @@ export function useReasonLines() {
       t('notFor', { name: verdict.member.name, reason: headlines(verdict)[0] }),
   };
 }
-
-export const namesIn = (verdicts: readonly MemberVerdict[]): string =>
-  verdicts.map(({ member }) => member.name).join(', ');

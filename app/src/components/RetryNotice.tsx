@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { Button, Notice } from '../../components';
-import { wordError } from '../../i18n/failureWording';
+import { wordError } from '../i18n/failureWording';
+import { Button } from './Button';
+import { Notice } from './Notice';
 
-export function ReadFailure({ error, onRetry }: { error: unknown; onRetry: () => unknown }) {
+export function RetryNotice({ error, onRetry }: { error: unknown; onRetry: () => unknown }) {
   const { t } = useTranslation();
   return (
     <Notice tone="conflict" message={wordError(error)}>

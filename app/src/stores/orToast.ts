@@ -1,5 +1,5 @@
-import { wordError } from '../../i18n/failureWording';
-import { toast } from '../../stores/toast';
+import { wordError } from '../i18n/failureWording';
+import { toast } from './toast';
 
 /** For a step that has no form to show its failure in. */
 export const orToast = (step: Promise<unknown>): Promise<unknown> =>
