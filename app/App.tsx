@@ -2,7 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ICON_FONT, ToastHost } from './src/components';
@@ -29,7 +29,9 @@ export function App() {
       <SafeAreaProvider>
         <PaletteContext value={palette}>
           <QueryClientProvider client={queryClient}>
-            <SessionGate>{(signedIn) => <Navigation signedIn={signedIn} />}</SessionGate>
+            <View role="main" style={styles.main}>
+              <SessionGate>{(signedIn) => <Navigation signedIn={signedIn} />}</SessionGate>
+            </View>
             <ToastHost />
             <DialogHost />
             <StatusBar style={palette.scheme === 'dark' ? 'light' : 'dark'} />
@@ -41,5 +43,6 @@ export function App() {
 }
 
 const styles = StyleSheet.create({
+  main: { flex: 1 },
   app: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, marginHorizontal: 'auto' },
 });

@@ -28,13 +28,15 @@ export const installCamera = (context: BrowserContext) =>
       const canvas = Object.assign(document.createElement('canvas'), { width: 720, height: 720 });
       const pen = canvas.getContext('2d')!;
       const stream = canvas.captureStream();
+      let frame = 0;
       const frames = setInterval(() => {
         if (!stream.active) return clearInterval(frames);
         // Bars need a light margin, as they have on a pack.
         pen.fillStyle = shown ? '#ffffff' : '#5b5048';
         pen.fillRect(0, 0, 720, 720);
         if (!shown) return;
-        const scale = Math.min(1, 720 / shown.width, 720 / shown.height);
+        // A hand is never still, and a decoder that misses one frame gets the next.
+        const scale = Math.min(1 + (frame++ % 7) * 0.15, 720 / shown.width, 720 / shown.height);
         const [width, height] = [shown.width * scale, shown.height * scale];
         pen.drawImage(shown, (720 - width) >> 1, (720 - height) >> 1, width, height);
       }, 100);

@@ -38,7 +38,7 @@ export function Chip({ label, selected, onPress, role = 'checkbox', tone, icon, 
 }
 
 const styles = StyleSheet.create({
-  target: { maxWidth: '100%' },
+  target: { maxWidth: '100%', paddingVertical: 4 },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,6 +1,6 @@
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { useTranslation } from 'react-i18next';
-import { displayTypeface, MONOSPACE, usePalette, type Tone } from '../theme';
+import { displayTypeface, MONOSPACE, scaleText, usePalette, type Tone } from '../theme';
 
 type Variant = keyof typeof styles;
 
@@ -33,13 +33,16 @@ export function Text({ variant = 'body', color, centered, style, ...props }: Pro
   return (
     <NativeText
       {...props}
-      style={[
-        styles[variant],
-        { color: useInk(color) },
-        fontFamily && { fontFamily },
-        centered && alignment.centered,
-        style,
-      ]}
+      style={scaleText(
+        [
+          styles[variant],
+          { color: useInk(color) },
+          fontFamily && { fontFamily },
+          centered && alignment.centered,
+          style,
+        ],
+        props.maxFontSizeMultiplier,
+      )}
     />
   );
 }

@@ -2,7 +2,7 @@ import { isFieldProblem } from '@scanner/core/model';
 import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps } from 'react-native';
-import { RADIUS, SPACE, themedStyles, usePalette } from '../theme';
+import { RADIUS, scaleText, SPACE, themedStyles, usePalette } from '../theme';
 import { Column, Inline } from './Layout';
 import { Text } from './Text';
 
@@ -28,7 +28,12 @@ export function TextField({ label, error, hint, trailing, style, ...input }: Tex
           placeholderTextColor={mutedText}
           keyboardAppearance={scheme}
           {...input}
-          style={[styles.input, input.multiline && styles.multiline, error !== undefined && styles.invalid, style]}
+          style={scaleText([
+            styles.input,
+            input.multiline && styles.multiline,
+            error !== undefined && styles.invalid,
+            style,
+          ])}
         />
         {trailing}
       </Inline>

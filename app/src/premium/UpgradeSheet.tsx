@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Column, IconTile, Inline, Notice, RetryNotice, Sheet, Text, Waiting } from '../components';
+import { useFormats } from '../i18n/useFormats';
 import { PlanCard } from './PlanCard';
 import type { UpgradeCause } from './upgradePrompt';
 import { useCheckout, useOffers } from './useBilling';
@@ -15,10 +16,11 @@ const BENEFITS = [
 
 export function UpgradeSheet({ cause, onClose }: { cause: UpgradeCause; onClose: () => void }) {
   const { t } = useTranslation(['premium', 'common']);
+  const { money } = useFormats();
   const { data: store, error, isFetching, refetch } = useOffers();
   const { buy, restore, busy, problem } = useCheckout();
   const [chosenId, setChosenId] = useState<string>();
-  const offerId = chosenId ?? store?.offers[0]?.id;
+  const chosen = store?.offers.find(({ id }) => id === chosenId) ?? store?.offers[0];
 
   function footer() {
     if (store === null) return <Notice tone="caution" message={t('common:failure.store_unavailable')} />;
@@ -30,10 +32,12 @@ export function UpgradeSheet({ cause, onClose }: { cause: UpgradeCause; onClose:
           kind="premium"
           label={t('subscribe')}
           busy={busy === 'buying'}
-          disabled={busy === 'restoring' || offerId === undefined}
-          onPress={() => offerId && buy(offerId)}
+          disabled={busy === 'restoring' || !chosen}
+          onPress={() => chosen && buy(chosen.id)}
         />
         <Text variant="small" color="muted" centered>
+          {/* On a small screen the plans have scrolled away, and nobody should buy without seeing the price. */}
+          {chosen && `${money(chosen.price, chosen.currency)} ${t(`per.${chosen.period}`)}. `}
           {t(store.isSandbox ? 'sandbox' : 'renews')}
         </Text>
         <Button
@@ -61,12 +65,7 @@ export function UpgradeSheet({ cause, onClose }: { cause: UpgradeCause; onClose:
       {store && (
         <Inline role="radiogroup" aria-label={t('plans')} style={styles.plans}>
           {store.offers.map((offer) => (
-            <PlanCard
-              key={offer.id}
-              offer={offer}
-              selected={offer.id === offerId}
-              onPress={() => setChosenId(offer.id)}
-            />
+            <PlanCard key={offer.id} offer={offer} selected={offer === chosen} onPress={() => setChosenId(offer.id)} />
           ))}
         </Inline>
       )}

@@ -1,4 +1,5 @@
 export * from './metrics';
 export * from './palettes';
+export * from './scaleText';
 export * from './typefaces';
 export * from './usePalette';

@@ -8,7 +8,7 @@ import { SPACE, themedStyles } from '../../theme';
 import { useSurfaces } from '../Card';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
-import { Column, Inline } from '../Layout';
+import { Column } from '../Layout';
 import { LevelRing } from '../LevelMarks';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -60,34 +60,32 @@ export function ProductRow(props: Props) {
       >
         <LevelRing level={level} />
         <Column grow gap={2}>
-          <Text variant="label" numberOfLines={2}>
-            {title}
-          </Text>
-          <Text variant="small" color="muted" numberOfLines={2}>
+          <Text variant="label">{title}</Text>
+          <Text variant="small" color="muted">
             <Text variant="caps" color={level ?? 'muted'}>
               {level ? t(`common:level.${level}`) : t(`list.${standingOf(product)}`)}
             </Text>
             {detail ? ` · ${detail}` : null}
           </Text>
           {note ? (
-            <Text variant="small" color="muted" numberOfLines={1} style={styles.note}>
+            <Text variant="small" color="muted" style={styles.note}>
               {note}
             </Text>
           ) : null}
         </Column>
-        <Inline gap={SPACE.tight}>
+        <Column gap={2} style={styles.marks}>
           {unsent && (
             <View role="img" aria-label={t('list.unsent')}>
               <Icon name="cloud-upload-outline" size={18} color="muted" />
             </View>
           )}
-          {quantity > 1 && <Text variant="heading">{`×${quantity}`}</Text>}
+          {quantity > 1 && <Text variant="heading" maxFontSizeMultiplier={1.2}>{`×${quantity}`}</Text>}
           {selecting && (
             <View style={styles.tick}>
               <Icon name={selected ? 'checkbox' : 'square-outline'} size={24} color={selected ? 'selected' : 'muted'} />
             </View>
           )}
-        </Inline>
+        </Column>
       </Touchable>
       {trailing ??
         (openMenu && <IconButton bare icon="ellipsis-vertical" label={t('list.menu', { title })} onPress={openMenu} />)}
@@ -98,7 +96,8 @@ export function ProductRow(props: Props) {
 const useStyles = themedStyles(({ tones }) => ({
   row: { gap: 0, paddingHorizontal: 2, paddingVertical: 0 },
   selected: { borderColor: tones.selected.text },
-  body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12, paddingLeft: 12, paddingVertical: 12 },
+  body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.gap, paddingLeft: 12, paddingVertical: 12 },
   note: { fontStyle: 'italic' },
+  marks: { alignItems: 'center' },
   tick: { paddingHorizontal: 10 },
 }));

@@ -1,18 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
-import { RADIUS, SPACE, themedStyles, TOUCH_TARGET, usePalette } from '../../theme';
+import { RADIUS, scaleText, SPACE, themedStyles, TOUCH_TARGET, usePalette } from '../../theme';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 
 interface Props {
   /** What a screen reader says. */
   label: string;
-  placeholder?: string;
   value: string;
   onChange: (text: string) => void;
 }
 
-export function SearchField({ label, placeholder = label, value, onChange }: Props) {
+export function SearchField({ label, value, onChange }: Props) {
   const { t } = useTranslation('journal');
   const styles = useStyles();
   const { mutedText, scheme } = usePalette();
@@ -21,7 +20,7 @@ export function SearchField({ label, placeholder = label, value, onChange }: Pro
       <TextInput
         role="searchbox"
         aria-label={label}
-        placeholder={placeholder}
+        placeholder={t('list.search')}
         placeholderTextColor={mutedText}
         keyboardAppearance={scheme}
         enterKeyHint="search"
@@ -29,7 +28,7 @@ export function SearchField({ label, placeholder = label, value, onChange }: Pro
         autoCorrect={false}
         value={value}
         onChangeText={onChange}
-        style={styles.input}
+        style={scaleText(styles.input)}
       />
       <View style={styles.icon}>
         <Icon name="search" size={18} color="muted" />

@@ -32,7 +32,7 @@ export function Toolbar({ tools }: { tools: Tool[] }) {
             variant="label"
             color={on ? 'selected' : undefined}
             centered
-            maxFontSizeMultiplier={1.2}
+            maxFontSizeMultiplier={1.1}
             style={styles.label}
           >
             {label}
@@ -44,7 +44,7 @@ export function Toolbar({ tools }: { tools: Tool[] }) {
 }
 
 const styles = StyleSheet.create({
-  toolbar: { flexDirection: 'row', borderRadius: RADIUS.card },
+  toolbar: { flexDirection: 'row', paddingHorizontal: 4, borderRadius: RADIUS.card },
   tool: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: 10 },
   label: { fontSize: 12, lineHeight: 16 },
 });

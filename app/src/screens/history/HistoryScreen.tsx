@@ -76,8 +76,8 @@ export function HistoryScreen() {
     >
       <Column gap={SPACE.tight} style={styles.filters}>
         <SearchField
-          label={t('searchLabel')}
-          placeholder={t('search')}
+          label={t('search')}
+
           value={filter.search}
           onChange={(search) => setFilter({ ...filter, search })}
         />

@@ -29,6 +29,12 @@ export function ConsentScreen({ navigation, route }: ScreenProps<'Consent' | 'Co
       onBack={isReview ? () => navigation.goBack() : undefined}
       footer={
         <>
+          <ToggleRow
+            title={t('consent.toggle')}
+            detail={t(granted ? 'consent.on' : 'consent.off')}
+            value={granted}
+            onChange={setGranted}
+          />
           {error !== undefined && <Notice tone="conflict" message={error} />}
           <Button label={t('common:continue')} busy={busy} onPress={run} />
         </>
@@ -44,12 +50,6 @@ export function ConsentScreen({ navigation, route }: ScreenProps<'Consent' | 'Co
             body={t(`consent.${key}.body`)}
           />
         ))}
-        <ToggleRow
-          title={t('consent.toggle')}
-          detail={t(granted ? 'consent.on' : 'consent.off')}
-          value={granted}
-          onChange={setGranted}
-        />
       </Introduction>
     </Screen>
   );

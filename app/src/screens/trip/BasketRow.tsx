@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Button, Column, Icon, Inline, MemberPicker, Text, Touchable } from '../../components';
 import { ProductRow } from '../../components/list';
 import { useFamily } from '../../hooks/data';
+import { useMemberNames } from '../../i18n/useMemberNames';
 import { orToast } from '../../stores/orToast';
 import { toast } from '../../stores/toast';
 import { RADIUS, SPACE, themedStyles } from '../../theme';
@@ -20,7 +21,7 @@ export function BasketRow({ item, trip }: { item: Item; trip: Trip }) {
   const { openResult, photograph } = useItemLinks();
   const [choosing, setChoosing] = useState(false);
   const { product, assessment, memberIds } = item;
-  const names = profiles.filter(({ id }) => memberIds.includes(id)).map(({ name }) => name);
+  const names = useMemberNames(memberIds);
 
   const setMembers = (ids: string[]) =>
     ids.length > 0
@@ -42,8 +43,8 @@ export function BasketRow({ item, trip }: { item: Item; trip: Trip }) {
         )}
         <Inline gap={0}>
           <Touchable aria-expanded={choosing} onPress={() => setChoosing(!choosing)} style={styles.members}>
-            <Text variant="small" numberOfLines={2} style={styles.names}>
-              {t('for', { names: names.join(', ') })}
+            <Text variant="small" style={styles.names}>
+              {t('for', { names })}
             </Text>
             <Icon name={choosing ? 'chevron-up' : 'chevron-down'} size={14} color="muted" />
           </Touchable>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Column, Frosted, IconButton, Inline, Text } from '../../components';
-import { useFamily } from '../../hooks/data';
+import { useMemberNames } from '../../i18n/useMemberNames';
 import { RADIUS, SPACE } from '../../theme';
 import { itemCount } from './basket';
 import type { Item } from './items';
@@ -16,7 +16,7 @@ interface Props {
 
 export function BatchBar({ items, memberIds, onBack, onDone }: Props) {
   const { t } = useTranslation(['trip', 'common']);
-  const members = useFamily().profiles.filter(({ id }) => memberIds.includes(id));
+  const names = useMemberNames(memberIds);
   const unchecked = itemCount(items.filter(({ assessment }) => !assessment));
   return (
     <Frosted style={styles.bar}>
@@ -26,9 +26,7 @@ export function BatchBar({ items, memberIds, onBack, onDone }: Props) {
           <Text variant="heading" role="heading" aria-live="polite">
             {t('items', { count: itemCount(items) })}
           </Text>
-          <Text variant="small" numberOfLines={1}>
-            {t('for', { names: members.map(({ name }) => name).join(', ') })}
-          </Text>
+          <Text variant="small">{t('for', { names })}</Text>
           {unchecked > 0 && <Text variant="small">{t('uncheckedCount', { count: unchecked })}</Text>}
         </Column>
         <Button label={t('done')} disabled={items.length === 0} onPress={onDone} />

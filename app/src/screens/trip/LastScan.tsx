@@ -66,9 +66,7 @@ export function LastScan({ productKey, chosenIds, item, onQuantity }: Props) {
         )}
         <Inline gap={0}>
           <Touchable onPress={() => item && openResult(item)} style={styles.name}>
-            <Text variant="heading" numberOfLines={2}>
-              {productName(product)}
-            </Text>
+            <Text variant="heading">{productName(product)}</Text>
             {assessment && shrunk && <LevelTag level={assessment.level} />}
           </Touchable>
           {item && <QuantityStepper least={0} value={item.quantity} onChange={(next) => onQuantity(item, next)} />}

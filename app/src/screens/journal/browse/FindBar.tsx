@@ -26,7 +26,7 @@ export function FindBar({ typed, onType, filter, onFilter }: Props) {
     <Column gap={0} style={styles.bar}>
       <Inline style={styles.search}>
         <Column grow>
-          <SearchField label={t('search.label')} placeholder={t('search.example')} value={typed} onChange={onType} />
+          <SearchField label={t('search.label')} value={typed} onChange={onType} />
         </Column>
         <IconButton icon="options-outline" label={t('filter.open')} onPress={() => setChoosing(true)} />
       </Inline>

@@ -1,9 +1,8 @@
 import { levelOfEntry } from '@scanner/core/journal';
-import { chosenMembers } from '@scanner/core/verdict';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ProductRow, SwipeToDelete } from '../../../components/list';
 import { useFamily } from '../../../hooks/data';
+import { useMemberNames } from '../../../i18n/useMemberNames';
 import type { PurchaseRow } from '../../../services/account';
 
 export type RowGesture = 'press' | 'menu' | 'swipe';
@@ -16,12 +15,10 @@ interface Props {
 }
 
 function Row({ entry, title, selected, onGesture }: Props) {
-  const { t } = useTranslation('journal');
   const family = useFamily();
   const { purchase, product, unsent } = entry;
-  const members = chosenMembers(family, purchase.memberIds);
-  const isForAll = members.length > 2 && members.length === family.profiles.length;
-  const who = isForAll ? t('everyone') : members.map(({ name }) => name).join(', ');
+  const who = useMemberNames(purchase.memberIds);
+
   return (
     <SwipeToDelete disabled={selected !== undefined} onDelete={() => onGesture('swipe', entry)}>
       <ProductRow
