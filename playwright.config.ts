@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { chromiumOptions } from './scripts/chromium';
 
@@ -6,7 +7,7 @@ export default defineConfig({
   globalSetup: './e2e/support/buildApp.ts',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: 2,
+  workers: Math.max(2, Math.floor(availableParallelism() * 0.75)),
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
