@@ -12,7 +12,7 @@ export * from './camera';
 export * from './steps';
 export { expect };
 
-export const bornYearsAgo = (age: number) => new Date().getFullYear() - age;
+const bornYearsAgo = (age: number) => new Date().getFullYear() - age;
 
 export const PARENT = { name: 'Lan', birthYear: bornYearsAgo(36), isSelf: true };
 export const CHILD = { name: 'Minh', birthYear: bornYearsAgo(6) };

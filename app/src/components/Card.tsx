@@ -23,11 +23,12 @@ export function Card({ title, tone, style, children, ...props }: Props) {
   );
 }
 
-/** The grounds of cards and list rows, for parts that need one on another element. */
-export const useSurfaces = themedStyles(({ card, hairline }) => {
+/** The grounds of cards, list rows and text fields, for parts that need one on another element. */
+export const useSurfaces = themedStyles(({ card, hairline, outline, text }) => {
   const surface = { backgroundColor: card, borderWidth: 1, borderColor: hairline };
   return {
     card: { ...surface, borderRadius: RADIUS.card, padding: SPACE.card },
+    field: { ...surface, minHeight: 48, borderColor: outline, borderRadius: RADIUS.field, color: text, fontSize: 16 },
     row: {
       ...surface,
       flexDirection: 'row',

@@ -2,7 +2,8 @@ import { isFieldProblem } from '@scanner/core/model';
 import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps } from 'react-native';
-import { RADIUS, scaleText, SPACE, themedStyles, usePalette } from '../theme';
+import { scaleText, SPACE, themedStyles, usePalette } from '../theme';
+import { useSurfaces } from './Card';
 import { Column, Inline } from './Layout';
 import { Text } from './Text';
 
@@ -18,6 +19,7 @@ export interface TextFieldProps extends TextInputProps {
 
 export function TextField({ label, error, hint, trailing, style, ...input }: TextFieldProps) {
   const styles = useStyles();
+  const { field } = useSurfaces();
   const { mutedText, scheme } = usePalette();
   return (
     <Column gap={SPACE.tight}>
@@ -29,6 +31,7 @@ export function TextField({ label, error, hint, trailing, style, ...input }: Tex
           keyboardAppearance={scheme}
           {...input}
           style={scaleText([
+            field,
             styles.input,
             input.multiline && styles.multiline,
             error !== undefined && styles.invalid,
@@ -57,20 +60,8 @@ export function FieldError({ error }: Pick<TextFieldProps, 'error'>) {
   );
 }
 
-const useStyles = themedStyles(({ card, outline, text, tones }) => ({
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: 48,
-    paddingHorizontal: SPACE.section,
-    paddingVertical: 12,
-    borderWidth: 1,
-    borderColor: outline,
-    borderRadius: RADIUS.field,
-    backgroundColor: card,
-    color: text,
-    fontSize: 16,
-  },
+const useStyles = themedStyles(({ tones }) => ({
+  input: { flex: 1, minWidth: 0, paddingHorizontal: SPACE.section, paddingVertical: 12 },
   multiline: { minHeight: 110, textAlignVertical: 'top' },
   invalid: { borderColor: tones.conflict.text },
 }));

@@ -4,8 +4,6 @@ import { useStore } from 'zustand';
 import { devicePlatform } from '../services/session/devicePlatform';
 import { createSessionManager, type SessionState } from '../services/session/sessionManager';
 
-export type { SessionState, SessionStatus } from '../services/session/sessionManager';
-
 const manager = createSessionManager(devicePlatform);
 
 export const {

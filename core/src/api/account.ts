@@ -4,11 +4,9 @@ import { revisionSchema } from './paging';
 
 /** `GET /me`. While `revision` is what a device last saw, it has nothing to fetch. */
 export const accountSchema = z.object({ user: userSchema, consent: consentSchema, revision: revisionSchema });
-export type Account = z.infer<typeof accountSchema>;
 
 /** `PATCH /me`, answered with the user. */
 export const userEditSchema = z.object({ locale: languageSchema });
 
 /** `PUT /consent`, answered with the consent. `at` is when the user chose, which may have been offline. */
 export const consentChoiceSchema = z.object({ healthDataGranted: z.boolean(), at: timestampSchema.optional() });
-export type ConsentChoice = z.infer<typeof consentChoiceSchema>;

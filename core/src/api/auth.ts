@@ -1,14 +1,14 @@
 import { z } from 'zod';
 import { idSchema, languageSchema, problem, timestampSchema, userSchema } from '../model';
 
-export const emailSchema = z
+const emailSchema = z
   .string(problem('email_invalid'))
   .trim()
   .toLowerCase()
   .max(254, problem('email_invalid'))
   .regex(z.regexes.html5Email, problem('email_invalid'));
 
-export const signInCodeSchema = z
+const signInCodeSchema = z
   .string(problem('code_format'))
   .overwrite((code) => code.replace(/[\s-]/g, ''))
   .regex(/^\d{6}$/, problem('code_format'));

@@ -50,7 +50,7 @@ function presenceOf({ statements, denials }: ParsedText, { sense, from, to }: Om
   return sense === 'exempt' && statements[from] === 'list' ? sense : 'contains';
 }
 
-export function mentionAt(text: ParsedText, match: Omit<Match, 'isCue'>): Mention {
+function mentionAt(text: ParsedText, match: Omit<Match, 'isCue'>): Mention {
   const start = text.tokens[match.from]?.start ?? 0;
   const end = text.tokens[match.to - 1]?.end ?? start;
   const words = text.plain.text.slice(start, end).replace(/\s+/g, ' ');

@@ -13,7 +13,7 @@ export const CONDITIONS = ['cardiovascular', 'diabetes', 'hypertension', 'kidney
 export type Condition = (typeof CONDITIONS)[number];
 export const isCondition = (term: string): term is Condition => (CONDITIONS as readonly string[]).includes(term);
 
-export const termSchema = typedText(LIMITS.termLength, 'term_length').min(1, problem('term_length'));
+const termSchema = typedText(LIMITS.termLength, 'term_length').min(1, problem('term_length'));
 
 const termsSchema = z
   .array(termSchema)
@@ -69,8 +69,8 @@ export type Profile = z.infer<typeof profileSchema>;
 export const youngestAge = (birthYear: number, today = new Date()): number =>
   Math.max(0, today.getFullYear() - birthYear - 1);
 
-export const OLDEST_CHILD_AGE = 12;
-export const ADULT_AGE = 18;
+const OLDEST_CHILD_AGE = 12;
+const ADULT_AGE = 18;
 
 export type AgeBand = 'child' | 'teen' | 'adult';
 

@@ -37,7 +37,7 @@ function shelfRowsOf(record: ShelvedRecord | undefined): ShelfRow[] {
 }
 
 /** An export or a search can lag behind what the catalogue holds, so its record must show that it is no older. */
-export function isNoOlder(offered: Product, held: Product): boolean {
+function isNoOlder(offered: Product, held: Product): boolean {
   if (held.lastModifiedAt && offered.lastModifiedAt !== held.lastModifiedAt) {
     return offered.lastModifiedAt !== undefined && offered.lastModifiedAt > held.lastModifiedAt;
   }

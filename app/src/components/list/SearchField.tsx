@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
-import { RADIUS, scaleText, SPACE, themedStyles, TOUCH_TARGET, usePalette } from '../../theme';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { scaleText, SPACE, TOUCH_TARGET, usePalette } from '../../theme';
+import { useSurfaces } from '../Card';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 
@@ -13,7 +14,7 @@ interface Props {
 
 export function SearchField({ label, value, onChange }: Props) {
   const { t } = useTranslation('journal');
-  const styles = useStyles();
+  const surfaces = useSurfaces();
   const { mutedText, scheme } = usePalette();
   return (
     <View style={styles.field}>
@@ -28,7 +29,7 @@ export function SearchField({ label, value, onChange }: Props) {
         autoCorrect={false}
         value={value}
         onChangeText={onChange}
-        style={scaleText(styles.input)}
+        style={scaleText([surfaces.field, styles.input])}
       />
       <View style={styles.icon}>
         <Icon name="search" size={18} color="muted" />
@@ -42,19 +43,9 @@ export function SearchField({ label, value, onChange }: Props) {
   );
 }
 
-const useStyles = themedStyles(({ card, outline, text }) => ({
+const styles = StyleSheet.create({
   field: { justifyContent: 'center' },
-  input: {
-    minHeight: 48,
-    paddingLeft: 40,
-    paddingRight: TOUCH_TARGET,
-    borderWidth: 1,
-    borderColor: outline,
-    borderRadius: RADIUS.field,
-    backgroundColor: card,
-    color: text,
-    fontSize: 16,
-  },
+  input: { paddingLeft: 40, paddingRight: TOUCH_TARGET },
   icon: { position: 'absolute', left: SPACE.section, pointerEvents: 'none' },
   clear: { position: 'absolute', right: 0 },
-}));
+});

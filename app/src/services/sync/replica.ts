@@ -14,8 +14,6 @@ export interface Commit {
   queued: boolean;
 }
 
-export class StoreClosedError extends Error {}
-
 /** The device's copy of one account. Reads and writes take turns, so each sees the store and memory agree. */
 export class Replica implements Contents {
   readonly products: ProductCache;
@@ -48,7 +46,7 @@ export class Replica implements Contents {
 
   read<Result>(task: (rows: RowStore) => Promise<Result>): Promise<Result> {
     return this.inTurn(async () => {
-      if (this.closed) throw new StoreClosedError('The account has been closed.');
+      if (this.closed) throw new Error('The account has been closed.');
       try {
         return await task(this.rows);
       } catch (error) {

@@ -1,3 +1,3 @@
 export { readText, TextReaderHost } from './reader';
 export { CONFIDENT } from './types';
-export type { Reading, ReadText } from './types';
+export type { Reading } from './types';

@@ -41,7 +41,7 @@ export const MAPPED_FIELDS = [
 const CLOCK_SLACK_MS = 60 * 60 * 1000;
 
 /** A date in the future would shield the record from every later change, so it counts as none. */
-export function lastModifiedOf(record: ProviderRecord): string | undefined {
+function lastModifiedOf(record: ProviderRecord): string | undefined {
   const time = (asNumber(record.last_modified_t) ?? 0) * 1000;
   return time > 0 && time < Date.now() + CLOCK_SLACK_MS ? new Date(time).toISOString() : undefined;
 }

@@ -29,7 +29,7 @@ export interface ProviderClient {
 }
 
 const FAILURES_BEFORE_PAUSE = 5;
-export const PAUSE_MS = 15_000;
+const PAUSE_MS = 15_000;
 const SEARCH_PAGE_SIZE = 100;
 
 const readReplySchema = z.union([

@@ -40,5 +40,3 @@ export function useListedEntries(month: string, typed: string, filter: EntryFilt
     retry: searching ? whole.retry : ofMonth.refetch,
   };
 }
-
-export type ListedEntries = ReturnType<typeof useListedEntries>;
