@@ -53,6 +53,22 @@ test.describe('browsing the journal', { tag: '@journal' }, () => {
     await expect(row(page, 'Wooden blocks')).toBeVisible();
   });
 
+  test('a long month draws its first rows, and scrolling reaches its last', async ({ page, account }) => {
+    const family = await account.addFamily(PARENT);
+    await account.subscribe();
+    await buy(account, woodenBlocks, family);
+    for (let count = 0; count < 60; count += 1) await buy(account, water, family);
+    await openJournal(page, account);
+    await expect(text(page, '61 items')).toBeVisible();
+    expect(await rows(page).count()).toBeLessThan(31);
+
+    await page.mouse.move(200, 500);
+    await expect(async () => {
+      await page.mouse.wheel(0, 1500);
+      await expect(row(page, 'Wooden blocks')).toBeInViewport({ timeout: 300 });
+    }).toPass({ intervals: [0] });
+  });
+
   test('a month or everything is exported as CSV that a spreadsheet reads as text', async ({
     page,
     account,

@@ -1,5 +1,5 @@
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
-import { useTranslation } from 'react-i18next';
+import { useLanguage } from '../i18n';
 import { displayTypeface, MONOSPACE, scaleText, usePalette, type Tone } from '../theme';
 
 type Variant = keyof typeof styles;
@@ -26,7 +26,7 @@ export function useInk(color: Props['color']): string {
 }
 
 export function Text({ variant = 'body', color, centered, style, ...props }: Props) {
-  const { language } = useTranslation().i18n;
+  const language = useLanguage();
   const weight = DISPLAY_WEIGHTS[variant];
   const fontFamily =
     weight && displayTypeface(language, typeof props.children === 'string' ? props.children : '')[weight];

@@ -1,7 +1,7 @@
 import { languageSchema, LIMITS, type Language } from '@scanner/core/model';
 import { getLocales } from 'expo-localization';
 import i18next from 'i18next';
-import { initReactI18next, useTranslation } from 'react-i18next';
+import { initReactI18next } from 'react-i18next';
 import { usePreferences, type Preferences } from '../stores/preferences';
 import { en } from './locales/en';
 import { vi } from './locales/vi';
@@ -13,10 +13,9 @@ declare module 'i18next' {
   }
 }
 
-const supported = (code: string | null): Language => languageSchema.catch('en').parse(code);
+const systemLanguage = languageSchema.catch('en').parse(getLocales()[0].languageCode);
 
-const chosenLanguage = ({ language }: Preferences): Language =>
-  language === 'system' ? supported(getLocales()[0].languageCode) : language;
+const chosenLanguage = ({ language }: Preferences): Language => (language === 'system' ? systemLanguage : language);
 
 void i18next.use(initReactI18next).init({
   resources: { en, vi },
@@ -29,4 +28,5 @@ void i18next.use(initReactI18next).init({
 
 usePreferences.subscribe((preferences) => void i18next.changeLanguage(chosenLanguage(preferences)));
 
-export const useLanguage = (): Language => supported(useTranslation().i18n.language);
+/** Every text asks for this, and `useTranslation` would cost each of them a copy of the i18next instance. */
+export const useLanguage = (): Language => usePreferences(chosenLanguage);

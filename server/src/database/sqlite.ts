@@ -1,5 +1,5 @@
 import { join } from 'node:path';
-import { setTimeout as sleep } from 'node:timers/promises';
+import { setImmediate, setTimeout as sleep } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
 import {
   SqliteAdapter,
@@ -66,6 +66,12 @@ class PatientDriver extends SqliteDriver {
   override async acquireConnection(): Promise<DatabaseConnection> {
     const connection = await super.acquireConnection();
     return (this.#connection ??= patient(connection));
+  }
+
+  /** Node accepts one new connection for each turn of its loop, so a crowd of writes in one turn would starve them. */
+  override async beginTransaction(connection: DatabaseConnection): Promise<void> {
+    await setImmediate();
+    await super.beginTransaction(connection);
   }
 }
 

@@ -16,3 +16,4 @@ export const useConsent = (): Consent => useStore(useAccount().snapshot, ({ cons
 export const useFamily = (): Family => useStore(useAccount().snapshot, ({ family }) => family);
 export const useSyncStatus = (): SyncStatus => useStore(useAccount().snapshot, ({ sync }) => sync);
 export const useOnline = (): boolean => useStore(useAccount().snapshot, ({ sync }) => sync.online);
+export const useCatchingUp = (): boolean => useStore(useAccount().snapshot, ({ sync }) => sync.catchingUp);

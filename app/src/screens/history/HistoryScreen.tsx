@@ -1,6 +1,6 @@
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { Button, Column, Inline, Notice, Screen, useListPadding } from '../../components';
 import { LevelFilter, MenuSheet, SearchField, useSelection } from '../../components/list';
 import { useFamily } from '../../hooks/data';
@@ -89,14 +89,16 @@ export function HistoryScreen() {
         extraData={selection.ids}
         keyExtractor={({ scan }) => scan.id}
         renderItem={({ item }) => (
-          <HistoryRow
-            row={item}
-            selected={selection.ids?.has(item.scan.id)}
-            onOpen={open}
-            onToggle={selection.toggle}
-            onMenu={setMenuRow}
-            onDelete={remove}
-          />
+          <View style={styles.cell}>
+            <HistoryRow
+              row={item}
+              selected={selection.ids?.has(item.scan.id)}
+              onOpen={open}
+              onToggle={selection.toggle}
+              onMenu={setMenuRow}
+              onDelete={remove}
+            />
+          </View>
         )}
         ListHeaderComponent={
           <Column>
@@ -113,8 +115,9 @@ export function HistoryScreen() {
           />
         }
         ListFooterComponentStyle={styles.end}
-        contentContainerStyle={[padding, styles.list, chosen && styles.aboveFooter]}
+        contentContainerStyle={[padding, chosen && styles.aboveFooter]}
         onEndReached={list.readOn}
+        initialNumToRender={6}
         windowSize={5}
         keyboardShouldPersistTaps="handled"
       />
@@ -135,8 +138,9 @@ export function HistoryScreen() {
 
 const styles = StyleSheet.create({
   filters: { paddingHorizontal: SPACE.screen, paddingBottom: 2 },
-  list: { gap: SPACE.gap },
+  // With `gap`, a scroll position between two rows would make the list draw them all.
+  cell: { paddingTop: SPACE.gap },
   aboveFooter: { paddingBottom: SPACE.gap },
-  end: { flexGrow: 1 },
+  end: { flexGrow: 1, paddingTop: SPACE.gap },
   main: { flexGrow: 1 },
 });

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../../components';
 import { MenuSheet } from '../../../components/list';
-import { useAccount, useFamily, useSyncStatus } from '../../../hooks/data';
+import { useAccount, useCatchingUp, useFamily } from '../../../hooks/data';
 import { useAction } from '../../../hooks/useAction';
 import { useFormats } from '../../../i18n/useFormats';
 import { useProductName } from '../../../i18n/useProductName';
@@ -18,7 +18,7 @@ export function ExportButton({ month, months }: { month: string; months: readonl
   const { journal } = useAccount();
   const family = useFamily();
   const formats = useFormats();
-  const { catchingUp } = useSyncStatus();
+  const catchingUp = useCatchingUp();
   const [choosing, setChoosing] = useState(false);
   const wording: CsvWording = {
     column: (column) => t(`export.column.${column}`),

@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Column, EmptyState, Notice, RetryNotice, Text, Waiting } from '../../../components';
 import { MonthPicker } from '../../../components/list';
-import { useSyncStatus } from '../../../hooks/data';
+import { useCatchingUp } from '../../../hooks/data';
 import { useFormats } from '../../../i18n/useFormats';
 import { SyncBanner } from '../../sync/SyncBanner';
 import { CupboardCard } from '../cupboard/CupboardCard';
@@ -25,7 +25,7 @@ interface Props {
 export const Listing = memo(function Listing({ month, months, onMonth, typed, filter, onClear }: Props) {
   const { t } = useTranslation('journal');
   const formats = useFormats();
-  const { catchingUp } = useSyncStatus();
+  const catchingUp = useCatchingUp();
   const { searching, entries, wholeMonth = [], complete, error, retry } = useListedEntries(month, typed, filter);
   const filtering = Object.values(filter).some(Boolean);
   const earlierMonth = months.find((other) => other < month);

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, IconButton, Screen } from '../../../components';
-import { useStoreQuery, useSyncStatus } from '../../../hooks/data';
+import { useCatchingUp, useStoreQuery } from '../../../hooks/data';
 import { SyncBanner } from '../../sync/SyncBanner';
 import { ReportButton } from '../ReportButton';
 import { ExportButton } from './ExportButton';
@@ -16,7 +16,7 @@ const NO_MONTHS: readonly string[] = [];
 export function OpenJournal() {
   const { t } = useTranslation(['journal', 'common']);
   const navigation = useNavigation();
-  const { catchingUp } = useSyncStatus();
+  const catchingUp = useCatchingUp();
   const { month, setMonth, typed, setTyped, filter, setFilter, clear } = useJournalView();
   const { data: months = NO_MONTHS, isSuccess } = useStoreQuery(['monthsWithEntries'], ['journal'], ({ journal }) =>
     journal.months(),

@@ -21,6 +21,8 @@ interface Props {
   view?: string;
 }
 
+const ROWS_AT_A_TIME = 15;
+
 const keyOf = ({ purchase }: PurchaseRow) => purchase.id;
 
 export function EntryList({ entries, header, empty, ofOneProduct, view }: Props) {
@@ -31,6 +33,11 @@ export function EntryList({ entries, header, empty, ofOneProduct, view }: Props)
   const { ids } = selection;
   const [menuEntry, setMenuEntry] = useState<PurchaseRow>();
   const list = useRef<FlatList<PurchaseRow>>(null);
+
+  // In a browser the list loses track of its rows when one is added or removed, and then draws all that it is given.
+  const [reach, setReach] = useState({ view, rows: ROWS_AT_A_TIME });
+  if (reach.view !== view) setReach({ view, rows: ROWS_AT_A_TIME });
+  const readOn = () => reach.rows < entries.length && setReach({ view, rows: reach.rows + ROWS_AT_A_TIME });
 
   useLayoutEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [view]);
 
@@ -70,12 +77,14 @@ export function EntryList({ entries, header, empty, ofOneProduct, view }: Props)
     <>
       <FlatList
         ref={list}
-        data={entries}
+        data={entries.slice(0, reach.rows)}
+        onEndReached={readOn}
+        onEndReachedThreshold={1}
         keyExtractor={keyOf}
         renderItem={renderEntry}
         ListHeaderComponent={header}
         ListEmptyComponent={empty}
-        initialNumToRender={8}
+        initialNumToRender={6}
         maxToRenderPerBatch={4}
         windowSize={3}
         keyboardDismissMode="on-drag"
