@@ -20,8 +20,12 @@ function replacementOf([markup, blockTag]: RegExpMatchArray): string {
   return markup.startsWith('&') ? decodeHTML(markup.replace(/^&amp;(?=.)/, '&')).replace('\u00ad', '') : '';
 }
 
+const samePlace = (index: number) => index;
+
 /** Removes HTML, entities, and the underscores with which the database marks allergens. */
 export function plainText(stored: string): PlainText {
+  if (stored.search(MARKUP) < 0) return { text: stored, storedStart: samePlace, storedEnd: samePlace };
+
   const starts: number[] = [];
   const ends: number[] = [];
   let text = '';

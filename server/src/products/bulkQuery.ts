@@ -27,7 +27,8 @@ export function bulkQuery<Item, Row>(
         const run = items.slice(start, start + length);
         const query = compiled.get(length) ?? build(db, run).compile();
         compiled.set(length, query);
-        rows.push(...(await db.executeQuery<Row>({ ...query, parameters: run.flatMap(parametersOf) })).rows);
+        const parameters = ([] as unknown[]).concat(...run.map(parametersOf));
+        rows.push(...(await db.executeQuery<Row>({ ...query, parameters })).rows);
       }
     }
     return rows;

@@ -20,9 +20,9 @@ export interface ImportReport extends SaveCounts {
   ending: { kind: 'finished' } | { kind: 'stopped' } | { kind: 'unreadable'; cause: string };
 }
 
-/** On SQLite the server's own writes wait while a batch is saved, so it stays small. */
-const BATCH_RECORDS = 1_000;
-const BATCH_CHARACTERS = 32_000_000;
+/** A larger batch rewrites fewer index pages, but on SQLite the server's own writes wait while it is saved. */
+const BATCH_RECORDS = 4_000;
+const BATCH_CHARACTERS = 100_000_000;
 
 /** What `node:fs` and `node:zlib` throw, as opposed to the database. */
 const isReadError = (error: unknown): error is Error =>

@@ -64,7 +64,7 @@ function losesNothing(offered: Product, main: Product): boolean {
  */
 export function withIngredientText(product: Omit<Product, keyof IngredientText>, record: ProviderRecord): Product {
   const [first = { ingredientsText: '' }, ...rest] = listsIn(record);
-  if (rest.length === 0) return { ...product, ...first };
+  if (rest.length === 0) return Object.assign(product, first);
 
   // Judged without the tags, which would make up for what a translation leaves out.
   const asUntagged = (list: IngredientText) => ({
@@ -89,5 +89,5 @@ export function withIngredientText(product: Omit<Product, keyof IngredientText>,
     .sort((a, b) => preference(a) - preference(b))
     .find((list) => findingsOf(list).ingredientsRead && losesNothing(list, main));
   const { ingredientsText, language }: IngredientText = better ?? main;
-  return { ...product, ingredientsText, language };
+  return Object.assign(product, { ingredientsText, language });
 }
