@@ -8,7 +8,7 @@ import { DEMO_CODE } from '../../scripts/demoClient';
 import { findCutOffText } from './cutOff';
 import { field, text } from './steps';
 
-const LARGE_FONT_SIZE = Number(process.env.FS ?? 24);
+const LARGE_FONT_SIZE = 24;
 
 function wordingOf(language: Language) {
   const folder = join(import.meta.dirname, '../../app/src/i18n/locales', language);

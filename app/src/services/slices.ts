@@ -10,7 +10,8 @@ export function mapSlice<Item, Result>(items: readonly Item[], start: number, wo
   const results: Result[] = [];
   for (let index = start; index < items.length; index += 1) {
     results.push(work(items[index] as Item));
-    if (performance.now() > deadline) break;
+    // Reading the clock costs more than matching one entry does.
+    if (results.length % 4 === 0 && performance.now() > deadline) break;
   }
   return results;
 }

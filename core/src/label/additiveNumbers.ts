@@ -12,11 +12,13 @@ const LIST_WORDS = new Set([':', '(', ';', '&', '-', 'and', 'va', 'i', 'ii', 'ii
 
 const roles = once(() => new Set(foldText(ADDITIVE_ROLE_WORDS).trim().split(/\s+/).map(keyOf)));
 
-export const isAdditiveCode = (subject: string): boolean => /^e\d{3,4}[a-h]?$/.test(subject);
+export const isAdditiveCode = (subject: string): boolean =>
+  subject < 'e:' && subject > 'e/' && /^e\d{3,4}[a-h]?$/.test(subject);
 
 /** Gives every way to print an additive's number ("E 102", "INS 102", "colour (102)") the one key `e102`. */
 export function unifyAdditiveNumbers(tokens: Token[]): Token[] {
   const unified: Token[] = [];
+  const roleKeys = roles();
   let afterRole = false;
   let listsAdditives = false;
 
@@ -24,7 +26,7 @@ export function unifyAdditiveNumbers(tokens: Token[]): Token[] {
     const number = !token.word && token.spelling.length > 2 ? NUMBER.exec(token.spelling) : null;
     if (!number) {
       const closesSubtype = token.key === ')' && /^i+$/.test(tokens[index - 1]?.key ?? '');
-      afterRole = roles().has(token.key) || (afterRole && (LIST_WORDS.has(token.key) || closesSubtype));
+      afterRole = roleKeys.has(token.key) || (afterRole && (LIST_WORDS.has(token.key) || closesSubtype));
       listsAdditives ||= afterRole;
       unified.push(token);
       return;

@@ -30,7 +30,7 @@ function bestCover(spelling: string): Part[] {
 
   for (let at = spelling.length - 1; at >= 0; at -= 1) {
     let best = LEFTOVER_COST + (costs[at + 1] ?? 0);
-    const candidates = index.get(spelling.slice(at, at + OPENING));
+    const candidates = at + OPENING <= spelling.length ? index.get(spelling.slice(at, at + OPENING)) : undefined;
     for (let next = 0; candidates && next < candidates.length; next += 1) {
       const word = candidates[next];
       if (!word || !spelling.startsWith(word.spelling, at)) continue;

@@ -47,17 +47,18 @@ function isOneSlipFrom(seen: string, { spelling: target, isCommon }: Word): bool
 
 function nearestTo(seen: string): Word | undefined {
   const index = targetsByEnds();
+  const [third, thirdLast] = [seen[2], seen[seen.length - 3]];
   let nearest: Word | undefined;
-  const consider = (word: Word) => {
-    // One slip cannot spoil both ends, and looking at them is far cheaper than comparing every letter.
-    const { spelling } = word;
-    const bothEndsDiffer = spelling[2] !== seen[2] && spelling[spelling.length - 3] !== seen[seen.length - 3];
-    if (nearest?.warns || (bothEndsDiffer && spelling.length > 6)) return;
-    if (isOneSlipFrom(seen, word) && (word.warns || !nearest)) nearest = word;
-  };
   for (let length = seen.length - 1; length <= seen.length + 1; length += 1) {
-    index.get(startOf(seen, length))?.forEach(consider);
-    index.get(endOf(seen, length))?.forEach(consider);
+    const candidates = (index.get(startOf(seen, length)) ?? []).concat(index.get(endOf(seen, length)) ?? []);
+    for (let at = 0; at < candidates.length; at += 1) {
+      const word = candidates[at] as Word;
+      // One slip cannot spoil both ends, and looking at them is far cheaper than comparing every letter.
+      if (length > 6 && word.spelling[2] !== third && word.spelling[length - 3] !== thirdLast) continue;
+      if (!isOneSlipFrom(seen, word)) continue;
+      if (word.warns) return word;
+      nearest ??= word;
+    }
   }
   return nearest;
 }

@@ -94,7 +94,7 @@ export function readLabel(stored: string, category: Category = 'food'): Reading 
   );
   const mentions = [...names, ...hidden].map((match) => mentionAt(text, match));
   tokens.forEach(({ key }, from) => {
-    if (key.length > 3 && key < 'e:' && isAdditiveCode(key)) {
+    if (key.length > 3 && isAdditiveCode(key)) {
       mentions.push(mentionAt(text, { subject: key, sense: 'names', from, to: from + 1 }));
     }
   });

@@ -54,6 +54,8 @@ export function tokenise(text: string): Token[] {
   const tokens: Token[] = [];
   // In a list with no commas, the line breaks separate the ingredients.
   const onePerLine = text.includes('\n') && !/[,;•]/.test(text);
+  // Folding the whole text once is quicker than folding each word, where that moves no letter.
+  const folded = /[^\0-\x7f]/.test(text) ? undefined : text.toLowerCase();
   let previousEnd = 0;
 
   TOKEN.lastIndex = 0;
@@ -66,7 +68,8 @@ export function tokenise(text: string): Token[] {
     if (onePerLine && found[2] && gap.includes('\n') && !gap.includes('-') && tokens.at(-1)?.kind === 'word') {
       tokens.push(signToken('mark', '-', '', start, ''));
     }
-    if (found[2]) tokens.push(wordToken(foldText(written), written, start, previousEnd, gap));
+    if (found[2])
+      tokens.push(wordToken(folded?.slice(start, previousEnd) ?? foldText(written), written, start, previousEnd, gap));
     else if (found[1]) tokens.push(signToken('number', written, written, start, gap));
     else tokens.push(signToken('mark', MARK_KEYS.get(written) ?? SEPARATOR, written, start, gap));
   }

@@ -17,8 +17,9 @@ interface Candidate {
 const isListed = (finding?: Finding) => finding?.presence === 'contains' || finding?.presence === 'traces';
 
 function* substanceCandidates({ subjects, category }: Findings): Generator<Candidate> {
-  for (const { rule, source, groups, ...table } of SUBSTANCE_RULES) {
+  for (const table of SUBSTANCE_RULES) {
     if (table.category !== category) continue;
+    const { rule, source, groups } = table;
     for (const subject of table.subjects) {
       const finding = subjects.get(subject);
       if (isListed(finding)) yield { groups, reason: reasonOf(rule, subject, source, finding) };

@@ -1,4 +1,4 @@
-import { useCallback, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
+import { startTransition, useCallback, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
 import { Text, useListPadding } from '../../../components';
 import { useSelection } from '../../../components/list';
@@ -21,7 +21,9 @@ interface Props {
   view?: string;
 }
 
-const ROWS_AT_A_TIME = 15;
+/** About a screenful, which is all that a keystroke of a search has to draw. */
+const FIRST_ROWS = 7;
+const ROWS_AT_A_TIME = 10;
 
 const keyOf = ({ purchase }: PurchaseRow) => purchase.id;
 
@@ -35,9 +37,10 @@ export function EntryList({ entries, header, empty, ofOneProduct, view }: Props)
   const list = useRef<FlatList<PurchaseRow>>(null);
 
   // In a browser the list loses track of its rows when one is added or removed, and then draws all that it is given.
-  const [reach, setReach] = useState({ view, rows: ROWS_AT_A_TIME });
-  if (reach.view !== view) setReach({ view, rows: ROWS_AT_A_TIME });
-  const readOn = () => reach.rows < entries.length && setReach({ view, rows: reach.rows + ROWS_AT_A_TIME });
+  const [reach, setReach] = useState({ view, rows: FIRST_ROWS });
+  if (reach.view !== view) setReach({ view, rows: FIRST_ROWS });
+  const readOn = () =>
+    reach.rows < entries.length && startTransition(() => setReach({ view, rows: reach.rows + ROWS_AT_A_TIME }));
 
   useLayoutEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [view]);
 
@@ -84,7 +87,7 @@ export function EntryList({ entries, header, empty, ofOneProduct, view }: Props)
         renderItem={renderEntry}
         ListHeaderComponent={header}
         ListEmptyComponent={empty}
-        initialNumToRender={6}
+        initialNumToRender={FIRST_ROWS}
         maxToRenderPerBatch={4}
         windowSize={3}
         keyboardDismissMode="on-drag"
