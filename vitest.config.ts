@@ -6,6 +6,10 @@ export default defineConfig({
     include: ['{core,app,server}/test/**/*.test.ts'],
     // By default a core is left free, which on a machine with two is half of it.
     maxWorkers: '100%',
+    // Loading the server again for each file would take as long as its tests do.
+    isolate: false,
+    unstubEnvs: true,
+    unstubGlobals: true,
     testTimeout: 120_000,
     hookTimeout: 120_000,
   },

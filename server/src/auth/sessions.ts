@@ -1,7 +1,7 @@
 import { hash, randomBytes } from 'node:crypto';
 import { SYNC_HEADERS, type Session } from '@scanner/core/api';
 import type { Consent, User } from '@scanner/core/model';
-import { addDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 import type { FastifyRequest } from 'fastify';
 import { toConsent, toUser } from '../account/users';
 import type { Context } from '../context';

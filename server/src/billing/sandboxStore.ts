@@ -7,7 +7,7 @@ import {
   type Offer,
 } from '@scanner/core/api';
 import { idSchema } from '@scanner/core/model';
-import { addMonths } from 'date-fns';
+import { addMonths } from 'date-fns/addMonths';
 import type { Db } from '../database/tables';
 import { ApiError } from '../errors';
 import { NO_CONTENT, type Routes } from '../http/types';

@@ -1,6 +1,6 @@
 import type { Page, PageQuery, PurchaseWrite, StoredPurchase } from '@scanner/core/api';
 import { LIMITS, type Product, type Purchase, type PurchaseEdit } from '@scanner/core/model';
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 import type { Storage } from '../context';
 import type { JournalEntryRow } from '../database/tables';
 import { ApiError } from '../errors';

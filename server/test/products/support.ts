@@ -13,6 +13,9 @@ export const codeOf = (number: number) => withCheckDigit(String(400_000_000_000 
 export const daysAgo = (days: number) => Math.floor(Date.now() / 1000) - days * 86_400;
 export const isoOf = (seconds: number) => new Date(seconds * 1000).toISOString();
 
+// Fixed, or of two records made either side of a second's end, one would not replace the other.
+const YESTERDAY = daysAgo(1);
+
 /** A record in the provider's field names, edited yesterday. */
 export const recordOf = (number: number, fields = {}) => ({
   code: codeOf(number),
@@ -20,7 +23,7 @@ export const recordOf = (number: number, fields = {}) => ({
   product_name: `Product ${number}`,
   ingredients_text: 'Rice, water, salt.',
   nutriments: { sugars_100g: 1, salt_100g: 0.2 },
-  last_modified_t: daysAgo(1),
+  last_modified_t: YESTERDAY,
   ...fields,
 });
 
