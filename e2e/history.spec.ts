@@ -75,6 +75,11 @@ test.describe('History', { tag: '@journal' }, () => {
 
     await page.getByRole('checkbox', { name: 'Conflict' }).click();
     await expect(rows(page).first()).toContainText('water');
+    await page.mouse.move(200, 500);
+    await expect(async () => {
+      await page.mouse.wheel(0, 4000);
+      await expect(row(page, 'Peanut')).toBeInViewport({ timeout: 200 });
+    }).toPass({ intervals: [0], timeout: 60_000 });
     await page.getByRole('searchbox').fill('  pantry CRÚNCH');
     await expect(rows(page)).toHaveText([/Peanut crunch bar/]);
   });

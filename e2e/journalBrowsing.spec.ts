@@ -66,7 +66,7 @@ test.describe('browsing the journal', { tag: '@journal' }, () => {
     await expect(async () => {
       await page.mouse.wheel(0, 1500);
       await expect(row(page, 'Wooden blocks')).toBeInViewport({ timeout: 300 });
-    }).toPass({ intervals: [0] });
+    }).toPass({ intervals: [0], timeout: 30_000 });
   });
 
   test('a month or everything is exported as CSV that a spreadsheet reads as text', async ({

@@ -35,7 +35,7 @@ async function photoOf(page: Page, words: string, look: Look = {}) {
   const base64 = await page.evaluate(
     ({ words, width = 1000, height = 750, degrees = 2, paper = '#f3ecdc', ink = '#222', bend = 0 }) => {
       const flat = new OffscreenCanvas(1000, 600).getContext('2d')!;
-      Object.assign(flat, { font: '40px sans-serif', fillStyle: ink });
+      Object.assign(flat, { font: '40px DejaVu Sans, sans-serif', fillStyle: ink });
       words.match(/\S.{0,38}(?=\s|$)/g)?.forEach((line, row) => flat.fillText(line, 60, 240 + 52 * row));
 
       const canvas = Object.assign(document.createElement('canvas'), { width, height });

@@ -71,6 +71,16 @@ test('the product in a Digital Link QR is looked up, and any other QR is not', a
   await expect(heading(page, 'Still spring water')).toBeVisible();
 });
 
+test('the camera reads again after its decoder failed to load', async ({ page }) => {
+  await page.route('**/zxing_reader*.wasm', (route) => route.abort());
+  const failed = page.waitForEvent('requestfailed');
+  await page.reload();
+  await failed;
+  await page.unrouteAll();
+  await scanBarcode(page, SAMPLE_BARCODES.water);
+  await expect(heading(page, 'Still spring water')).toBeVisible();
+});
+
 test('a product with no ingredient list is never Suitable, and offers the photograph', async ({ page }) => {
   await typeBarcode(page, SAMPLE_BARCODES.noIngredients);
   await expect(badge(page)).toHaveText('Caution');

@@ -42,6 +42,7 @@ export async function ensureWebBuild(): Promise<void> {
   const builtAt = changedAt(join(WEB_DIR, 'index.html'));
   const sources = [
     'package-lock.json',
+    'app/index.ts',
     'app/App.tsx',
     'app/app.config.ts',
     ...['app/src', 'core/src'].flatMap(filesIn),

@@ -1,5 +1,4 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { enableScreens } from 'react-native-screens';
 import { useFamily } from '../hooks/data';
 import { FamilyScreen } from '../screens/family/FamilyScreen';
 import { HistoryScreen } from '../screens/history/HistoryScreen';
@@ -9,9 +8,6 @@ import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { FloatingTabs } from './FloatingTabs';
 import { BARE } from './stack';
 import type { TabRoutes } from './types';
-
-// In a browser this is off by default, so a hidden tab would still be painted, and reached by the keyboard.
-enableScreens();
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 

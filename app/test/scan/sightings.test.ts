@@ -25,3 +25,10 @@ it('reads a code that came into view during a pause, but not one held through it
   for (const time of [1000, 2000]) for (const key of ['held', 'new']) sightings.keep(key, time);
   expect([sightings.see('held', 2500), sightings.see('new', 2500)]).toEqual([false, true]);
 });
+
+it('believes a short code only when two frames in a row agree, and a long one at once', () => {
+  const sightings = new Sightings();
+  const frames = ['misread', 'right', 'misread', 'right', 'right'];
+  expect(frames.filter((key) => sightings.believes(key, 'upc_e'))).toEqual(['right']);
+  expect(sightings.believes('9520000000011', 'ean13')).toBe(true);
+});

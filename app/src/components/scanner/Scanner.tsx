@@ -46,6 +46,7 @@ export function Scanner({ onCode, paused, header, footer, tools = [] }: Props) {
   function read({ data, type }: BarcodeScanningResult) {
     const barcode = parseBarcode(data, type);
     const key = barcode.kind === 'barcode' ? barcode.key : data;
+    if (!sightings.believes(key, type)) return;
     if (paused || typing) return sightings.keep(key);
     if (!sightings.see(key)) return;
     if (barcode.kind === 'invalid') return toast(t('notAProduct'));

@@ -1,4 +1,4 @@
-import { startTransition, useCallback, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
 import { Text, useListPadding } from '../../../components';
 import { useSelection } from '../../../components/list';
@@ -9,6 +9,7 @@ import { EntryMenu } from './EntryMenu';
 import { EntryRow, type RowGesture } from './EntryRow';
 import { SELECTION_BAR_ROOM, SelectionBar } from './SelectionBar';
 import { useEntryActions } from './useEntryActions';
+import { FIRST_ROWS, useRowsInReach } from './useRowsInReach';
 
 interface Props {
   /** Newest first. */
@@ -21,10 +22,6 @@ interface Props {
   view?: string;
 }
 
-/** About a screenful, which is all that a keystroke of a search has to draw. */
-const FIRST_ROWS = 7;
-const ROWS_AT_A_TIME = 10;
-
 const keyOf = ({ purchase }: PurchaseRow) => purchase.id;
 
 export function EntryList({ entries, header, empty, ofOneProduct, view }: Props) {
@@ -35,12 +32,7 @@ export function EntryList({ entries, header, empty, ofOneProduct, view }: Props)
   const { ids } = selection;
   const [menuEntry, setMenuEntry] = useState<PurchaseRow>();
   const list = useRef<FlatList<PurchaseRow>>(null);
-
-  // In a browser the list loses track of its rows when one is added or removed, and then draws all that it is given.
-  const [reach, setReach] = useState({ view, rows: FIRST_ROWS });
-  if (reach.view !== view) setReach({ view, rows: FIRST_ROWS });
-  const readOn = () =>
-    reach.rows < entries.length && startTransition(() => setReach({ view, rows: reach.rows + ROWS_AT_A_TIME }));
+  const { shown, readOn } = useRowsInReach(entries, view);
 
   useLayoutEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [view]);
 
@@ -80,7 +72,7 @@ export function EntryList({ entries, header, empty, ofOneProduct, view }: Props)
     <>
       <FlatList
         ref={list}
-        data={entries.slice(0, reach.rows)}
+        data={shown}
         onEndReached={readOn}
         onEndReachedThreshold={1}
         keyExtractor={keyOf}

@@ -1,0 +1,2 @@
+/** A phone needs nothing. */
+export const setUpPlatform = (): void => {};
