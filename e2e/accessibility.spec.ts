@@ -91,7 +91,8 @@ for (const [language, colorScheme] of [
       await press('back');
 
       foodDatabase.fail('htmlNotFound', 2);
-      await typeCode('5000000000135');
+      // The server remembers a miss, so each test has a code of its own.
+      await typeCode(language === 'en' ? '5000000000401' : '5000000000418');
       await check('lookup failed', 'result:failed.title');
       await press('back');
       await typeCode('5000000000129');
