@@ -17,7 +17,7 @@ export const english = {
     juice juniper kale kelp kernel ketchup kombucha lactase lactobacillus lactone lamb lavender leaf leaves leek
     lemon lemongrass lettuce licorice lime linseed liquor liquorice locust lovage lychee macaron macaroni macaroon
     mace magnesium malic maltitol maltodextrin maltol maltose mandarin manganese maple margarine marinade marjoram
-    marshmallow masala mass meal meat melon millet mineral mint mirin molasses monoglyceride mung must mutton
+    marshmallow masala mass meal meat melon millet mineral mint mirin molasses monoglyceride moringa mung must mutton
     mycoprotein natamycin nectar niacin nib noodle oil okra oleoresin olive oolong orange oregano papain papaya
     paprika parsley parsnip passion pasta paste pastry pear pectin peel pepper peppercorn peppermint pepperoni
     peppers petal pickle pimento pimiento pizza plantain plum pod polydextrose pomegranate poppy porcini potassium

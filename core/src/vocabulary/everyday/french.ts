@@ -13,7 +13,7 @@ export const french = {
     safran sarriette sauge sel semoule sélénium sirop son substance sucre thé thym truffe vanille viande vinaigre
     vitamine volaille zeste`,
   others: `
-    abri acidifiant acidité additif affiné agricole agriculture ainsi air ajouté aliment alimentaire amer analytique
+    abri acidifiant acidité additif affiné agricole agriculture ainsi air aisselle ajouté aliment alimentaire amer analytique
     anhydre animale animaux antiagglomérant antioxydant antioxygène après arabique aromate aromatique aromatisant
     aromatisé artificiel au autre aux avant avec base bio biologique blanc blanche boisson bon boyau brochette broyé
     brut brute bruyère caramélisé catégorie cendre ces cette chair chaleur choix ciel coagulant colorant commerce
@@ -21,11 +21,11 @@ export const french = {
     contenant contiennent correcteur couleur cristallisé croustillant cru cuit dans de demi des décortiqué
     déshydraté déshydratée distillé dont douce doux du dur emploi en endroit enfant enrobage entier entière entre
     environ est et exhausteur exprimé écrémé édulcorant élaboré élevage élevé émulsifiant épaississant équitable
-    éventuel éventuelle être fabriqué fait farci fin fini fort fourrage frais fraîche frigo fumé garniture gaz
+    éventuel éventuelle être fabriqué fait farci fin fini forme fort fourrage frais fraîche frigo fumé garniture gaz
     gazeuse gazéifiée gélifiant goût gras grasse grillé grillée groupe haché haute humidité inverti iodé issu issue
     jaune jour la laid laine le les lever légère lieu liquide litre lot lumière maigre malin matière mer mélange
     microbien mie minérale mode modifié molle morceau morceaux moulu moulue moyen moyenne naturel naturelle noir
-    noire nul nutritionnel obtenu ordinaire origine ou ouverture par partir pas pasteurisé pelé personne petit peut
+    noire nul nutritionnel obtenu oligo ordinaire origine ou ouverture par partir pas pasteurisé patte pelé personne petit peut
     plante plein poids poivré pour pourcentage précuit préférence préparation procédé produit provenance pur qualité
     que qui raffiné râpé reconstitué régulateur réhydraté ronde rondelle rouge roux rôti saison saturé sauté sauvage
     saveur sec selon servir sèche séché séchée sélectionné soie soit sont soufflé source sous spécialité stabilisant

@@ -20,7 +20,7 @@ export const italian = {
     lattici lievitante lievitanti lontano lotto luce luogo macinato magro mani marino materia mediante mesi minimo
     minuti miscela modificato naturale naturali nel nella nero nostra nutrizionali ogni originari origine ottenuto
     paese parzialmente pastorizzato per peso pezzi più possono preferibilmente preparato preparazione prima prodotti
-    prodotto proporzione protettiva può puro qualità questo riparo ripieno rosso sapidità saturi scia scremato
+    prodotto proporzione protettiva può puro qualità questo ricetta riparo ripieno rosso sapidità saturi scia scremato
     secchi secco sono sostanze sotto stabilizzante sua sul suo superiore temperatura tempo tenero tipo tostate un
     uno uso valori variabile vedere vegetale vegetali verdi vergine via vivi`,
 };

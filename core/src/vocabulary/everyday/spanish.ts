@@ -6,7 +6,7 @@ export const spanish = {
     copos crema cuajo cultivo dextrosa diglicéridos eneldo enzima esencia especia espinaca espirulina extracto
     fermento fécula fibra fósforo frambuesa frijol fructosa fruta galleta germen glicerina glicerol glucosa goma
     grasa grosella haba harina helado hibisco hierba hierro hinojo hoja hojuela hortaliza humo inulina jalea jarabe
-    jengibre judía jugo laca lactasa laurel limón linaza lino magnesio maltodextrina maltosa mandioca manteca
+    jengibre judía jugo laca lactasa lactona laurel limón linaza lino magnesio maltodextrina maltosa mandioca manteca
     manzanilla margarina masa melaza menta miel mijo monoglicéridos nabina naranja niacina oleorresina oliva orégano
     óxido pan papa pardina pasa patata pavo pechuga pectina pepino pera perejil pimentón pimienta pimiento pipa
     piridoxina planta poliglicerol polisorbato polvo potasio proteína puerro pulpa puré quinua raíz rábano remolacha
