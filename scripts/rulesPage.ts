@@ -46,6 +46,7 @@ const allergenRows = (
     ['Oats labelled gluten-free, for gluten. Other oats count as gluten.', 'gluten_free_oats'],
     ['A form that EU law exempts, such as wheat glucose syrup or refined soy oil', 'exempt'],
     ['The label does not say: lecithin for soy, "nuts" for peanut, a bare "flour" for gluten', 'unspecified'],
+    ['A dish that is usually made with it, named without its recipe: "pesto" for milk and tree nuts', 'unspecified'],
   ] as const
 ).map(([when, presence]) => [
   when,

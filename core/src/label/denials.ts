@@ -14,6 +14,9 @@ export interface Denials {
   ends: Set<number>;
 }
 
+export const isDenied = ({ starts, ends }: Denials, { from, to }: Pick<Match, 'from' | 'to'>): boolean =>
+  starts.has(from) || ends.has(to);
+
 interface Text {
   tokens: readonly Token[];
   /** The end of the longest name that starts at a token, and the reverse. */

@@ -29,7 +29,7 @@ export function couldBeWrittenAs(printed: string, term: string): boolean {
   return [...lettersAndAccents(printed)].every((character) => wanted.includes(character));
 }
 
-export const hasAccents = (token: Token): boolean => token.written.toLowerCase() !== token.spelling;
+export const hasAccents = ({ kind, written }: Token): boolean => kind === 'word' && /[^\0-\x7f]/.test(written);
 
 const LONGEST_SYLLABLE = 5;
 const VIETNAMESE_LETTER = /[ăđơư\u1ea0-\u1ef9]/i;

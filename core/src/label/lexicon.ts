@@ -1,6 +1,7 @@
 import { foldText } from '../text';
 import {
   CUES,
+  DISHES,
   EVERYDAY_WORDS,
   FOREIGN_WORDS,
   READ_LANGUAGES,
@@ -11,7 +12,8 @@ import {
 } from '../vocabulary';
 import { keyOf } from './keys';
 
-export type Sense = Exclude<keyof Subject, 'groupNames'>;
+type Table = Partial<Omit<Subject, 'groupNames'> & { dishes: Terms }>;
+export type Sense = keyof Table;
 
 /** One term of the vocabulary, at the end of its path through the phrase tree. */
 export interface Entry {
@@ -57,7 +59,7 @@ const STEM_LENGTH = 7;
 const TARGET_LENGTH = 6;
 const NOT_A_WORD = /^(?:[\d():;.&]|e\d)/;
 const FLAGS = /[*?!~]/g;
-const SENSES: Sense[] = ['lookalikes', 'exempt', 'unspecified', 'implied', 'names', 'foodNames'];
+const SENSES: Sense[] = ['lookalikes', 'exempt', 'unspecified', 'implied', 'names', 'foodNames', 'dishes'];
 
 const byLanguage = (terms: Terms = {}) => Object.entries(terms) as [TermLanguage, string][];
 
@@ -109,7 +111,7 @@ function describeWord(word: Word, entry: Entry, term: string): void {
   }
 
   const { length } = word.spelling;
-  word.isStem ||= isName && (length >= STEM_LENGTH || term.includes('*'));
+  word.isStem ||= isName && entry.sense !== 'dishes' && (length >= STEM_LENGTH || term.includes('*'));
   word.isPart ||= word.isStem || (length > 2 && entry.language !== 'other');
   if (entry.language === 'other') return;
   word.isCommon ||= term.endsWith('~');
@@ -132,7 +134,7 @@ function addTerm({ phrases, words }: Lexicon, term: string, entry: Entry): void 
 
 export const splitTerms = (list: string): string[] => list.trim().split(/\s*,\s*/);
 
-function addSubject(lexicon: Lexicon, subject: string, table: Subject, isCue: boolean): void {
+function addSubject(lexicon: Lexicon, subject: string, table: Table, isCue: boolean): void {
   for (const sense of SENSES) {
     for (const [language, list] of byLanguage(table[sense])) {
       const written = splitTerms(list);
@@ -155,6 +157,9 @@ function addPlainWords({ words }: Lexicon, list: string, language: TermLanguage,
 export function buildLexicon(): Lexicon {
   const built: Lexicon = { phrases: {}, words: new Map() };
   for (const [id, subject] of Object.entries(SUBJECTS)) addSubject(built, id, subject, false);
+  for (const { madeWith, names, lookalikes } of DISHES) {
+    for (const id of madeWith) addSubject(built, id, { dishes: names, lookalikes }, false);
+  }
   for (const [id, cue] of Object.entries(CUES)) addSubject(built, id, cue, true);
   for (const language of READ_LANGUAGES) {
     addPlainWords(built, EVERYDAY_WORDS[language].ingredients, language, true);

@@ -53,10 +53,18 @@ function isLikelyGuess({ language }: Entry, { key, word }: Token, { languages }:
   return key.length > 7 || word?.isCommon || word?.isStem || languages.has(language) || languages.size === 0;
 }
 
+/** A dish is only a hint, so chance letters must not spell one: "originale" is no ale, but "Butterkeks" is a biscuit. */
+function isLikelyDish(from: number, to: number, { tokens, languages }: Label): boolean {
+  const token = tokens[from];
+  if (!token || to - from > 1) return true;
+  if (token.repair === 'guess') return token.key.length > 9 || standsUnexplained(tokens, from, to);
+  return (languages.has('de') && token.key.length > 3) || token.end - token.start === token.written.length;
+}
+
 /** What the term means at this place, or undefined if its letters spell another word here. */
 function senseAt(entry: Entry, from: number, to: number, label: Label): Sense | undefined {
-  if (entry.sense === 'foodNames' && label.category !== 'food') return undefined;
-  if (entry.sense === 'implied') return standsUnexplained(label.tokens, from, to) ? 'unspecified' : undefined;
+  if ((entry.sense === 'foodNames' || entry.sense === 'dishes') && label.category !== 'food') return undefined;
+  if (entry.sense === 'dishes' && !isLikelyDish(from, to, label)) return undefined;
   const token = label.tokens[from];
   if (
     to - from === 1 &&
@@ -71,8 +79,9 @@ function senseAt(entry: Entry, from: number, to: number, label: Label): Sense | 
   if (entry.sense !== 'lookalikes') return entry.sense;
 
   // "cà" in "cà chua" hides no fish, but a printed "cá" stays one.
-  const spelt = label.tokens.slice(from, to).map((word) => word.written);
-  return couldBeWrittenAs(spelt.join(''), entry.written) ? entry.sense : undefined;
+  const fits = (choices: string, offset: number) =>
+    choices.split('/').some((choice) => couldBeWrittenAs(label.tokens[from + offset]?.written ?? '', choice));
+  return entry.written.split(' ').every(fits) ? entry.sense : undefined;
 }
 
 /** Every term on the label, in order. A term inside a longer one of the same subject is left out. */

@@ -2,7 +2,8 @@ import { LIMITS, type Category } from '../model';
 import { plainText, type PlainText } from '../text';
 import type { TermLanguage } from '../vocabulary';
 import { isAdditiveCode, unifyAdditiveNumbers } from './additiveNumbers';
-import { denialsOf, type Denials } from './denials';
+import { denialsOf, isDenied, type Denials } from './denials';
+import { withoutAnsweredHints } from './hints';
 import { hasAccents, languagesOf } from './languages';
 import { matchPhrases, type Match } from './phrases';
 import { readabilityOf, type Readability } from './readability';
@@ -44,8 +45,8 @@ const LONGEST_ITEM = 12;
 export const wordsOf = (text: string): Token[] => repairWords(unifyAdditiveNumbers(tokenise(text)));
 
 function presenceOf({ statements, denials }: ParsedText, { sense, from, to }: Omit<Match, 'isCue'>): Presence {
-  if (denials.starts.has(from) || denials.ends.has(to)) return 'denied';
-  if (sense === 'unspecified') return sense;
+  if (isDenied(denials, { from, to })) return 'denied';
+  if (sense === 'unspecified' || sense === 'implied' || sense === 'dishes') return 'unspecified';
   if (statements[from] === 'precaution') return 'traces';
   return sense === 'exempt' && statements[from] === 'list' ? sense : 'contains';
 }
@@ -92,7 +93,9 @@ export function readLabel(stored: string, category: Category = 'food'): Reading 
   const hidden = matches.flatMap((match) =>
     match.sense === 'lookalikes' ? milkBehindLookalike(text, match, names) : [],
   );
-  const mentions = [...names, ...hidden].map((match) => mentionAt(text, match));
+  const mentions = [...withoutAnsweredHints(tokens, names, text.denials), ...hidden].map((match) =>
+    mentionAt(text, match),
+  );
   tokens.forEach(({ key }, from) => {
     if (key.length > 3 && isAdditiveCode(key)) {
       mentions.push(mentionAt(text, { subject: key, sense: 'names', from, to: from + 1 }));

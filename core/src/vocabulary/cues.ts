@@ -125,7 +125,18 @@ export const CUES = {
   },
 } satisfies Record<string, Subject>;
 
-const words = (list: string): ReadonlySet<string> => new Set(list.split(' '));
+const words = (list: string): ReadonlySet<string> => new Set(list.split(/\s/));
+
+/** Beside the name of a dish, these leave only its taste. Without accents. */
+export const FLAVOUR_WORDS = words(
+  'flavour flavor flavouring flavoring flavoured flavored arome saveur gout aroma geschmack sabor gusto huong',
+);
+
+/** Beside "flour" or "pasta", these do not say what it is made from. Without accents. */
+export const SOURCELESS_WORDS =
+  words(`organic whole wholegrain grain strong fortified refined fine fresh dried cooked egg
+calcium carbonate iron niacin with bio biologique complete completes complet fraiches cuites aux oeufs vollkorn type typ integral
+ecologica enriquecida fortificada fuerza de integrale biologica manitoba grattugiato`);
 
 /** The small words between the names of one denial, without accents. */
 export const LINK_WORDS = {

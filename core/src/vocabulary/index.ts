@@ -9,6 +9,7 @@ import type { Subject } from './types';
 export * from './additiveFamilies';
 export { ADDITIVE_ROLE_WORDS } from './additiveNames';
 export * from './cues';
+export * from './dishes';
 export * from './everyday';
 export * from './typedWords';
 export * from './types';

@@ -26,7 +26,7 @@ export interface Subject {
   exempt?: Terms;
   /** Words that may or may not be this: the label does not say. */
   unspecified?: Terms;
-  /** Words that hint at this only as a whole ingredient, with nothing to explain them: a bare "flour". */
+  /** Words that hint at this unless the label says what they are made from: "flour", "organic flour". */
   implied?: Terms;
   /** Phrases that hold one of the names and are something else. */
   lookalikes?: Terms;

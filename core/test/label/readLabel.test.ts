@@ -29,6 +29,24 @@ const KINDS: Record<string, [text: string, allergens: string][]> = {
     ['Café en grain', ''],
     ['Sunflower lecithin, lécithine de colza', ''],
   ],
+  'dishes with no recipe': [
+    ['Rice, digestive biscuit pieces, salt', '?gluten ?milk'],
+    ['Rice, basil pesto (12%), salt', '?milk ?tree_nuts'],
+    ['Rice, mayonnaise (10%) (organic), soy sauce (5%)', '?egg ?gluten soy'],
+    ['Zucker, Butterkekse, Salz', 'milk ?gluten ?milk'],
+    ['Rice, pesto (12%) (basil, oil), salt', ''],
+    ['Pesto and dressing (oil, vinegar)', '?milk ?tree_nuts'],
+    ['Dairy-free white chocolate, toffee flavouring', ''],
+    ['Gluten-free rice, white bread', '?gluten'],
+    ['Rice noodles, ginger beer, ricetta originale, sucre roux', ''],
+    ['Wasser, Worcestershiresauce, Salz', '?fish'],
+  ],
+  'foods with no source': [
+    ['Organic whole grain flour, salt', '?gluten'],
+    ['Flour (calcium carbonate, iron), salt', '?gluten'],
+    ['Vollkornmehl, Salz', '?gluten'],
+    ['Organic rice flour, farine complète de riz, flour (organic maize)', ''],
+  ],
   'German compounds': [
     ['Ziegenmilchpulver, Dinkelvollkornschrot', 'milk gluten'],
     ['Kokosmilchpulver, Milchsäurebakterien, Kartoffeleiweiß', ''],
@@ -39,6 +57,10 @@ const KINDS: Record<string, [text: string, allergens: string][]> = {
     ['Cà tím, cà rốt, me, muối', ''],
     ['Thanh phan: bot mi, sua, tom, muoi', 'gluten milk seafood'],
     ['Đường, mẻ, muối', '?sesame'],
+    ['Thanh phan: gao, duong, me, muoi', '?sesame'],
+    ['Gạo, cua, muối. Sản phẩm của Việt Nam.', 'seafood'],
+    ['Gạo, muối. Sản phẩm của Việt Nam.', ''],
+    ['Cá chua ngọt, đường, ớt', 'fish'],
     ['Đậu nành, nước', 'soy'],
     ['Gạo, muối. Sản phẩm không chứa gluten, sữa và trứng.', ''],
     ['Thit bo, muoi, duong, bo sung sat', ''],
@@ -78,6 +100,7 @@ const KINDS: Record<string, [text: string, allergens: string][]> = {
     ['Sugar, W heat flour, M I L K, se same, pra.wns', 'gluten milk sesame seafood'],
     ['Coconut\nMilk\nSugar', 'milk'],
     ['Millet, batter, bitter melon, silk, Lactobacillus casei', ''],
+    ['Moringa, oligo-éléments, Laktase, glucono delta-lactona', ''],
   ],
 };
 

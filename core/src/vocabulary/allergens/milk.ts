@@ -2,19 +2,25 @@ import type { Subject } from '../types';
 
 export const milk: Subject = {
   names: {
-    en: `milk*, dairy, buttermilk, butterfat, butteroil, ghee, whey*, casein*, caseinate, lactose, lactalbumin, lactoglobulin, lactoferrin, colostrum, curd, yogurt, yoghurt, yogourt, kefir, skyr, quark, labneh, khoa, half and/& half, dulce de leche,
-cheese*, cheddar, mozzarella, parmesan, parmigiano, grana padano, pecorino, romano cheese, provolone, asiago, fontina, gorgonzola, mascarpone, ricotta, burrata, scamorza, taleggio, stracchino, emmental, emmentaler, gruyère, gouda, edam, maasdam, brie, camembert, roquefort, stilton, feta, halloumi, paneer, manchego, havarti, colby, monterey jack, muenster, neufchatel, red leicester, wensleydale, cotija, milk chocolate, pepper jack, jarlsberg, double gloucester, romano?, ghi?, smetana, lactoalbumin`,
-    fr: `lait~, laitier, laitière, lacté, lactée, lactosérum, babeurre, caséine, fromage, fromagère, yaourt, comté, reblochon, raclette, beaufort, cantal, mimolette, tomme, chantilly, crème fraîche, chocolat au lait, grasse butyrique/lactique, graisse butyrique, faisselle, vacherin, morbier, maroilles, munster, livarot, chaource, crottin, fourme, saint nectaire/marcellin, ossau iraty, bleu d'auvergne, chèvre frais, caillé`,
-    de: `milch*, molke*, sahne*, rahm*, käse*, kaese*, joghurt, jogurt, schmand, topfen, laktose, kasein*, butterreinfett, butterschmalz, molken*, edamer, tilsiter, rohmilch, greyerzer, appenzeller, leerdammer`,
-    es: `leche~, lácteo, láctea, lactosa, lactosuero, suero, caseína, caseinato, mantequilla, nata, mazada, queso~, requesón, cuajada, yogur, grasa butírica/láctica, crema batida/doble, lactoalbúmina`,
-    it: `latte~, latticello, latticini, lattiero, lattosio, siero, caseinati, panna, formaggio, formaggi, fontal, gruviera, caciocavallo, caciotta, robiola, crescenza, provola`,
+    en: `milk*, dairy, buttermilk, butterfat, butteroil, ghee, whey*, casein*, caseinate, lactose, lactalbumin, lactoglobulin, lactoferrin, colostrum, curd, yogurt, yoghurt, yogourt, kefir, kephir, skyr, quark, labneh, khoa, half and/& half, dulce de leche,
+cheese*, cheddar, mozzarella, parmesan, parmigiano, grana padano, pecorino, romano cheese, provolone, asiago, fontina, gorgonzola, mascarpone, ricotta, burrata, scamorza, taleggio, stracchino, emmental, emmentaler, gruyère, gouda, edam, maasdam, brie, camembert, roquefort, stilton, feta, halloumi, paneer, manchego, havarti, colby, monterey jack, muenster, neufchatel, red leicester, wensleydale, cotija, milk chocolate, pepper jack, jarlsberg, tilsit, bryndza, double gloucester, romano?, ghi?, smetana, lactoalbumin, dahi, lassi, ayran, mawa, khoya, malai, kulfi, chhena, recaldent`,
+    fr: `lait~, laitier, laitière, lacté, lactée, lactosérum, babeurre, caséine, fromage, fromagère, yaourt, comté, reblochon, raclette, beaufort, cantal, mimolette, tomme, chantilly, crème fraîche, chocolat au lait, grasse butyrique/lactique, graisse butyrique, faisselle, vacherin, morbier, maroilles, munster, livarot, chaource, crottin, fourme, saint nectaire/marcellin, ossau iraty, bleu d'auvergne, chèvre frais, bûche de chèvre, petit suisse, caillé, cancoillotte, brousse?, brocciu, époisses, coulommiers, picodon, laguiole, bleu de bresse/gex, laitage, lactoprotéine, protéine lactique, protéine de sérum, huile butyrique, rocamadour`,
+    de: `milch*, molke*, sahne*, rahm*, käse*, kaese*, joghurt, jogurt, schmand, topfen, laktose, kasein*, butterreinfett, butterschmalz, molken*, edamer, tilsiter, rohmilch, greyerzer, appenzeller, leerdammer, obers, schlagobers, limburger, nidel, nidle`,
+    es: `leche~, lácteo, láctea, lactosa, lactosuero, suero, caseína, caseinato, mantequilla, nata, mazada, queso~, requesón, cuajada, yogur, grasa butírica/láctica, crema batida/doble, lactoalbúmina, cajeta, jocoque, idiazábal, cabrales`,
+    it: `latte~, latticello, latticini, lattiero, lattosio, siero, caseinati, panna, formaggio, formaggi, fontal, gruviera, caciocavallo, caciotta, robiola, crescenza, provola, fiordilatte, squacquerone, montasio`,
     vi: `sữa, bơ, phô/pho mai/mát, phomai, kem tươi/béo, váng sữa, sữa bột/tươi/bò/đặc/chua/gầy/nguyên, bột/đạm sữa`,
     inci: `lac?, lactis proteinum/lipida, butyrum`,
     other: `leite, manteiga, queijo, iogurte, requeijão, melk*, kaas*, boter, roomboter, slagroom, weipoeder,  mlek*, mlecz*, masło, śmietan*, serwatk*, laktoza, twaróg, susu, mjölk*, mælk*, maito*, mléko, lapte, süt, молок*, молоч*, maślanka, serek`,
   },
-  foodNames: { en: `butter, cream~`, fr: `beurre, crème?`, es: `crema de leche, crema ácida/agria`, it: `burro` },
+  foodNames: {
+    en: `butter, cream~`,
+    fr: `beurre, crème?`,
+    es: `crema de leche, crema ácida/agria/fresca`,
+    it: `burro`,
+  },
+  implied: { fr: `chèvre, abondance`, es: `crema, manteca`, it: `grana` },
   exempt: { en: `lactitol` },
-  unspecified: { en: `custard, creamer, butterscotch`, fr: `béchamel`, it: `besciamella`, vi: `kem!` },
+  unspecified: { en: `creamer`, vi: `kem!` },
   lookalikes: {
     en: `coconut/coco/almond/soy/soya/oat/rice/cashew/hazelnut/nut/hemp/pea/plant/vegan/soybean milk/cream/yogurt/yoghurt/cheese,
 cocoa/cacao/coco/coca/shea/peanut/nut/almond/cashew/hazelnut/pistachio/pecan/walnut/macadamia/coconut/seed/kernel/sunflower/sesame/soy/mango/apple/fruit/illipe/kokum/sal/cupuacu/vegan butter,

@@ -6,7 +6,7 @@ export const peanut: Subject = {
     fr: `arachide, cacahuète, cacahouète`,
     de: `erdnuss, erdnüsse, erdnuesse, aschantinuss`,
     es: `cacahuete, cacahuate, maní?, manises, maní tostado/salado/frito, de maní`,
-    it: `arachidi, noccioline, nocciolina americana`,
+    it: `arachidi, noccioline, nocciolina americana, spagnolette`,
     vi: `đậu phộng/phụng/lạc, lạc, dầu/hạt/bơ/kẹo lạc, lạc rang, đậu phọng`,
     inci: `hypogaea, peanutamide, peanutate`,
     other: `amendoim, amendoins, pinda*, aardnoot, aardnoten, arachidowe, arachidowych, orzeszki/orzeszków/orzechy/orzechów ziemne/ziemnych, kacang tanah, jordnöt*, арахис*, 花生*, 落花生*, 땅콩*, orzeszki`,

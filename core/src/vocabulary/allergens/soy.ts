@@ -2,10 +2,11 @@ import type { Subject } from '../types';
 
 export const soy: Subject = {
   names: {
-    en: `soy~, soya*, soybean, soymilk, soyabean, soyflour, edamame, tofu*, tempeh, miso, natto, shoyu, tamari, yuba, okara, bean curd, unrefined/virgin/pressed/crude soy/soya/soybean oil`,
+    en: `soy~, soya*, soybean, soymilk, soyabean, soyflour, edamame, mukimame, tofu*, tempeh, miso, natto, shoyu, tamari, yuba, okara, kinako, doenjang, bean curd, unrefined/virgin/pressed/crude soy/soya/soybean oil`,
+    de: `bohnenquark`,
     fr: `soja*, tonyu, huile de soja vierge`,
     it: `soia*`,
-    vi: `đậu/đỗ nành/tương, đậu phụ/hũ/hủ, tàu hũ/hủ, nước tương, xì dầu, tương hột/bần, chao!`,
+    vi: `đậu/đỗ nành/tương, đạm/sữa/bột nành, tàu vị yểu, váng đậu, phù trúc, đậu phụ/hũ/hủ, tàu hũ/hủ, nước tương, xì dầu, tương hột/bần/đen, chao!`,
     inci: `glycine max, soyamine, soyate, soyamide, soyethyl`,
     other: `sojow*, kedelai, соев*, соя`,
   },
@@ -18,7 +19,7 @@ export const soy: Subject = {
     vi: ` dầu đậu nành`,
   },
   unspecified: {
-    en: `lecithin, e322, teriyaki, hoisin, textured/hydrolysed/hydrolyzed vegetable protein, texturised/texturized vegetable protein`,
+    en: `lecithin, e322, teriyaki, hoisin, tvp, textured/hydrolysed/hydrolyzed vegetable protein, texturised/texturized vegetable protein`,
     fr: `lécithine`,
     de: `lezithin`,
     es: `lecitina`,
