@@ -113,7 +113,10 @@ Coconut, nutmeg, shea, buckwheat and cocoa butter raise no flag.
 ${table(['Case', 'Level'], ownTermRows)}
 
 Terms match whole words, whatever their case, accents or plural. A term that the app knows brings its translations and
-additive numbers. An allergy to one of a group, such as cashew or shrimp, is checked as the whole group. A typed condition
+additive numbers, and a kind of food that it knows ("berries", "legumes", "red meat") brings its common members. Any other
+term is found only as it is spelt. A diet such as "vegan" is not checked, and the result says so.
+
+An allergy to one of a group, such as cashew or shrimp, is checked as the whole group. A typed condition
 that means one with a rule ("type 2 diabetes", "coeliac", "suy thận") gets that rule; for any other, the result says that
 there is no rule.
 

@@ -8,7 +8,7 @@ import {
   type HealthFields,
   type Profile,
 } from '../model';
-import { TYPED_CONDITIONS } from '../vocabulary';
+import { TYPED_CONDITIONS, TYPED_DIETS } from '../vocabulary';
 import { isKnown, keysOf, ownTermsOf, phrasesOf, splitEntry, type OwnTerm } from './ownTerms';
 
 /** The kinds of member that the rules speak of. */
@@ -37,6 +37,9 @@ type TypedCondition = keyof typeof TYPED_CONDITIONS;
 const typedConditions = once(() =>
   Object.entries(TYPED_CONDITIONS).map(([id, terms]) => ({ id: id as TypedCondition, phrases: phrasesOf(terms) })),
 );
+
+const diets = once(() => new Set(phrasesOf(TYPED_DIETS)));
+const isDiet = ({ keys }: OwnTerm) => diets().has(keys.join(' '));
 
 function addAllergy(needs: HealthNeeds, entry: string): void {
   if (isAllergen(entry)) {
@@ -76,7 +79,10 @@ function understand(fields: HealthFields): HealthNeeds {
     if (isCondition(entry)) needs.groups.push(entry);
     else for (const typed of splitEntry(entry)) addTypedCondition(needs, typed);
   }
-  needs.avoidTerms = fields.avoidTerms.flatMap(ownTermsOf);
+  for (const term of fields.avoidTerms.flatMap(ownTermsOf)) {
+    if (isDiet(term)) needs.conditionsWithoutRule.push(term.text);
+    else needs.avoidTerms.push(term);
+  }
   return needs;
 }
 

@@ -1,6 +1,6 @@
 import { isAdditiveCode, once, readLabel, splitTerms, wordOf, wordsOf } from '../label';
 import { foldText } from '../text';
-import { SUBJECTS, TYPED_FILLER_WORDS, type Subject, type TermLanguage, type Terms } from '../vocabulary';
+import { FOOD_GROUPS, SUBJECTS, TYPED_FILLER_WORDS, type Subject, type TermLanguage, type Terms } from '../vocabulary';
 
 /** One thing that a member typed, and what the vocabulary makes of it. */
 export interface OwnTerm {
@@ -51,7 +51,10 @@ function understand(typed: string): OwnTerm {
   const phrase = keys.join(' ');
 
   const isGroup = (subject: string) => groups().some((group) => group.subject === subject);
-  const named = mentions.filter(({ presence }) => presence !== 'unspecified' && presence !== 'denied');
+  // Whoever types "potato starch" does not mean every nightshade.
+  const named = mentions.filter(
+    ({ presence, subject }) => presence !== 'unspecified' && presence !== 'denied' && !(subject in FOOD_GROUPS),
+  );
   const whole = named.filter(({ start, end }) => end - start >= text.length).map(({ subject }) => subject);
   const subjects = [
     ...groups().flatMap(({ subject, names }) => (names.has(phrase) ? [subject] : [])),

@@ -84,6 +84,14 @@ export const ADDITIVE_FAMILIES = {
   stevia: family('e960 e960a e960b e960c e960d'),
   neotame: family('e961'),
   advantame: family('e969'),
+  intense_sweeteners: family('e950 e951 e952 e954 e955 e960 e961 e962 e969', {
+    names: { en: `sweetener` },
+    groupNames: { en: `sweetener, artificial sweetener`, vi: `chất tạo ngọt, đường hóa học` },
+  }),
+  synthetic_colours: family('e102 e104 e110 e122 e123 e124 e127 e129 e131 e132 e133 e142 e143 e151 e155', {
+    names: { en: `artificial color/colour/coloring/colouring` },
+    groupNames: { en: `artificial color, artificial colour, food dye, food coloring, food colouring`, vi: `phẩm màu` },
+  }),
   potassium_additives: family(
     'e202 e212 e224 e228 e249 e252 e261 e283 e326 e332 e336 e337 e340 e351 e357 e402 e501 e508 e515 e525 e577 e622',
     { names: { en: `salt substitute, potassium salt` } },

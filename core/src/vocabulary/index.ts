@@ -1,6 +1,7 @@
 import { ADDITIVE_FAMILIES } from './additiveFamilies';
 import { ADDITIVE_NAMES } from './additiveNames';
 import { ALLERGEN_SUBJECTS } from './allergens';
+import { FOOD_GROUPS } from './foodGroups';
 import { FOOD_SUBSTANCES } from './foodSubstances';
 import { OTHER_FOODS } from './otherFoods';
 import { RESTRICTED_SUBSTANCES } from './restrictedSubstances';
@@ -11,6 +12,7 @@ export { ADDITIVE_ROLE_WORDS } from './additiveNames';
 export * from './cues';
 export * from './dishes';
 export * from './everyday';
+export * from './foodGroups';
 export * from './typedWords';
 export * from './types';
 
@@ -20,6 +22,7 @@ const NAMED_SUBJECTS = {
   ...FOOD_SUBSTANCES,
   ...RESTRICTED_SUBSTANCES,
   ...OTHER_FOODS,
+  ...FOOD_GROUPS,
 };
 
 export type SubjectId = keyof typeof NAMED_SUBJECTS;

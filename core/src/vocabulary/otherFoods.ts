@@ -7,7 +7,7 @@ const food = (en: string, fr: string, de: string, es: string, it: string, vi: st
 /** No rule names these. They let an allergy or avoid term typed in one language be found in the other five. */
 export const OTHER_FOODS = {
   celery: food('celery, celeriac, apium graveolens', 'céleri', 'sellerie', 'apio', 'sedano', 'cần tây'),
-  mustard: food('mustard, sinapis', 'moutarde', 'senf*', 'mostaza', 'senape', 'mù tạt/tạc'),
+  mustard: food('mustard, dijon, sinapis', 'moutarde', 'senf*', 'mostaza', 'senape', 'mù tạt/tạc'),
   lupin: food('lupin, lupine, lupinus, lupini', 'lupin', 'lupinen', 'altramuz, altramuces', 'lupino', 'đậu lupin'),
   wheat: {
     ...food(
@@ -60,6 +60,27 @@ export const OTHER_FOODS = {
     'đậu gà',
   ),
   lentil: food('lentil', 'lentille', 'linse, linsen', 'lenteja', 'lenticchie', 'đậu lăng'),
+  fava_bean: food('fava, faba, broad bean', 'fèverole, fève', 'ackerbohne', 'haba', 'fave', 'đậu tằm'),
+  linseed: food('linseed, flaxseed, flax, linum', 'lin', 'leinsamen, leinöl', 'linaza', 'lino', 'hạt lanh'),
+  chilli: food(
+    'chilli, chili, chillies, chilies, chile?, cayenne, jalapeño',
+    'piment',
+    'chili',
+    'guindilla',
+    'peperoncino',
+    'ớt!',
+  ),
+  sweet_pepper: food(
+    'capsicum, bell/sweet/red/green pepper',
+    'poivron',
+    'paprika',
+    'pimiento',
+    'peperoni',
+    'ớt chuông',
+  ),
+  aubergine: food('aubergine, eggplant', 'aubergine', 'aubergine', 'berenjena', 'melanzane', 'cà tím'),
+  courgette: food('courgette, zucchini', 'courgette', 'zucchini', 'calabacín', 'zucchine', 'bí ngòi'),
+  coriander: food('coriander, cilantro', 'coriandre', 'koriander', 'cilantro', 'coriandolo', 'rau mùi, ngò!'),
   sunflower: food(
     'sunflower, helianthus',
     'tournesol',
@@ -116,13 +137,14 @@ export const OTHER_FOODS = {
   yeast: food('yeast', 'levure', 'hefe*', 'levadura', 'lievito', 'nấm men, men nở'),
   pork: {
     ...food(
-      'pork, bacon, ham, lard, gammon, pancetta',
+      'pork, bacon, ham, lard, gammon, pancetta, chorizo, salami, pepperoni',
       'porc, jambon, lardon, saindoux',
       'schwein*, schinken, speck',
       'cerdo, jamón, tocino, porcino',
       'maiale, suino, prosciutto, strutto',
       'heo, lợn!, thịt/mỡ lợn',
     ),
+    implied: { en: 'gelatin, gelatine', es: 'gelatina' },
     groupNames: { en: 'pork, pig', vi: 'heo, lợn, thịt heo, thịt lợn' },
   },
   beef: food(
@@ -131,7 +153,7 @@ export const OTHER_FOODS = {
     'rind?, rinder, rindfleisch, kalb',
     'vacuno, ternera, carne de res',
     'manzo, bovino, vitello',
-    'thịt bò',
+    'bò!, thịt/gân/xương/mỡ bò',
   ),
   chicken: food('chicken', 'poulet', 'huhn, hähnchen, hühnerfleisch', 'pollo', 'pollo', 'thịt gà, gà!'),
   gelatine: food('gelatin, gelatine, e441', 'gélatine', 'gelatine', 'gelatina, grenetina', 'gelatina', 'gelatin'),

@@ -8,8 +8,9 @@ export const RESTRICTED_SUBSTANCES = {
   retinoids: {
     names: {
       inci: `retinol*, retinal*, retinyl*, retinoic, retinoate, retinoyl, retinoxy, retinamide, retinaldehyde, retinoid, isotretinoin, adapalene, tazarotene, trifarotene`,
-      en: `vitamin a palmitate/acetate`,
-      fr: `rétinyle`,
+      en: `vitamin a, vitamin a palmitate/acetate, retin a, alitretinoin`,
+      fr: `rétinyle, vitamine a`,
+      es: `vitamina a`,
     },
   },
   tretinoin: inci(`tretinoin, retinoic acid`),

@@ -4,6 +4,12 @@ import type { Terms } from './types';
 export const TYPED_FILLER_WORDS = `allergy, allergies, allergic, allergic to, to, intolerance, intolerant, sensitivity, sensitive, anaphylaxis,
   severe, mild, all, any, no, avoid, free, products, dị ứng, bị, với, không dung nạp, bất dung nạp, không ăn, kiêng, tránh, nặng`;
 
+/** Ways of eating, which no label's words can settle. */
+export const TYPED_DIETS: Terms = {
+  en: `vegan, vegetarian, pescatarian, halal, kosher, keto, paleo, fodmap, low fodmap`,
+  vi: `chay, ăn chay, thuần chay`,
+};
+
 /** How people type a condition that has a rule. These are plain phrases: no slashes or flags. */
 export const TYPED_CONDITIONS = {
   diabetes: {

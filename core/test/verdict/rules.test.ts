@@ -82,6 +82,13 @@ describe('typed allergies, conditions and avoid terms', () => {
     ['Sugar, whey', { avoidTerms: ['Dairy'] }, 'conflict avoid_term:Dairy'],
     ['Sugar, milk', { avoidTerms: ['whey'] }, 'caution term_possible:whey'],
     [{ additiveTags: ['en:e322i'] }, { avoidTerms: ['E 322'] }, 'conflict avoid_term:E 322'],
+    ['Sucre, framboises', { allergies: ['Berries'] }, 'conflict own_allergy:Berries'],
+    ['Rice, lamb', { allergies: ['red meat'] }, 'conflict own_allergy:red meat'],
+    ['Rice, chicken', { allergies: ['red meat'] }, 'suitable'],
+    ['Rice, chicken', { avoidTerms: ['meat'] }, 'conflict avoid_term:meat'],
+    ['Water, E955', { avoidTerms: ['sweeteners'] }, 'conflict avoid_term:sweeteners'],
+    ['Rice, aubergine', { allergies: ['eggplant'] }, 'conflict own_allergy:eggplant'],
+    ['Rice, tomato', { avoidTerms: ['potato starch'] }, 'suitable'],
     ['Pineapple, sugar', { avoidTerms: ['apple'] }, 'suitable'],
     ['Rice, water. Sugar free.', { avoidTerms: ['sugar'] }, 'suitable'],
     ['Barley, water', { conditions: ['Coeliac disease'] }, 'conflict allergen:gluten'],
@@ -96,12 +103,18 @@ describe('typed allergies, conditions and avoid terms', () => {
       'Asthma',
     ]);
   });
+
+  test('says that a diet was not checked', () => {
+    expect(verdictOn(product(), { avoidTerms: ['Vegan, kiwi'] }).conditionsWithoutRule).toEqual(['Vegan']);
+  });
 });
 
 describe('pregnancy, age and kidneys', () => {
   const beer = { categoryTags: ['en:beverages', 'en:alcoholic-beverages'] };
   check([
     [cosmetic('Aqua, Retinol'), { pregnant: true }, 'conflict retinoid:retinoids'],
+    [cosmetic('Aqua, Glycerin, Vitamin A'), { pregnant: true }, 'conflict retinoid:retinoids'],
+    ['Rice, vitamin A', { pregnant: true }, 'suitable'],
     [cosmetic('Aqua, Glycerin, Glyceryl Diretinoate'), { breastfeeding: true }, 'conflict retinoid:retinoids'],
     [cosmetic('Aqua, Retinol'), {}, 'suitable'],
     [cosmetic('Aqua, Phloretin, Cetyl Alcohol'), { pregnant: true }, 'suitable'],
