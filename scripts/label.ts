@@ -23,7 +23,7 @@ function describe({ id, text, category }: z.infer<typeof lineSchema>) {
     possible: allergens('exempt', 'unspecified', 'gluten_free_oats'),
     additives: [...subjects.keys()].filter(isAdditiveCode),
     // A list that seems to stop early was still read, but the app gives no Suitable on it to a member who needs it all.
-    readable: ingredientsRead || readings.some(({ reading }) => reading.readability === 'ends_abruptly'),
+    readable: ingredientsRead || readings.some(({ reading }) => reading.readability === 'broken_off'),
     complete: ingredientsRead,
   };
 }

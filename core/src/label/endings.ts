@@ -35,5 +35,12 @@ function endsInsideWord(tokens: readonly Token[]): boolean {
   return (last.repair === 'guess' || !last.word) && opensLongerWord(spelling);
 }
 
+/** "palm kernel), sugar" has lost its start. */
+function startsInsideBracket(tokens: readonly Token[]): boolean {
+  const first = tokens.findIndex(({ key }) => ['(', ')', '.', SEPARATOR].includes(key));
+  return tokens[first]?.key === ')' && tokens[first + 1]?.key === SEPARATOR;
+}
+
 /** Many database texts were cut at a field's length, in the middle of a bracket or a word: "xanthan gum, potassi". */
-export const endsAbruptly = (tokens: readonly Token[]): boolean => endsInsideBracket(tokens) || endsInsideWord(tokens);
+export const isBrokenOff = (tokens: readonly Token[]): boolean =>
+  startsInsideBracket(tokens) || endsInsideBracket(tokens) || endsInsideWord(tokens);

@@ -1,12 +1,12 @@
 import { isAdditiveCode } from './additiveNumbers';
-import { endsAbruptly, isCutShort } from './endings';
+import { isBrokenOff, isCutShort } from './endings';
 
 import type { Match } from './phrases';
 import type { Statement } from './statements';
 import { SEPARATOR, type Token } from './tokens';
 
 /** Only `read` lets a level be Suitable. Whatever was found in the others still counts. */
-export type Readability = 'read' | 'ends_abruptly' | 'no_list' | 'not_understood' | 'cut_short' | 'too_long';
+export type Readability = 'read' | 'broken_off' | 'no_list' | 'not_understood' | 'cut_short' | 'too_long';
 
 export interface Evidence {
   text: string;
@@ -109,5 +109,5 @@ export function readabilityOf(evidence: Evidence): Readability {
     return 'not_understood';
   if (isNotAList(evidence, counts)) return 'no_list';
   if (isCutShort(evidence.text, evidence.tokens, evidence.cues)) return 'cut_short';
-  return endsAbruptly(evidence.tokens) ? 'ends_abruptly' : 'read';
+  return isBrokenOff(evidence.tokens) ? 'broken_off' : 'read';
 }

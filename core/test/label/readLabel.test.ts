@@ -143,8 +143,10 @@ test.each([
   ['Protein 5g Fat 3g Sugars 10g Salt 1g', 'no_list'],
   ['Sugar, cocoa, salt…', 'cut_short'],
   ['Sugar, cocoa. May contain:', 'cut_short'],
-  ['Sugar, chocolate (cocoa, sugar', 'ends_abruptly'],
-  ['Sugar, xanthan gum, potassi', 'ends_abruptly'],
+  ['Sugar, chocolate (cocoa, sugar', 'broken_off'],
+  ['palm kernel), sugar, cocoa, salt.', 'broken_off'],
+  ['1) Sugar, cocoa, salt.', 'read'],
+  ['Sugar, xanthan gum, potassi', 'broken_off'],
 ])('%j is %s', (text, readability) => expect(readLabel(text).readability).toBe(readability));
 
 test('refuses a text past the limit, and reads one at it to the end', () => {
