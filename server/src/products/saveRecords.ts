@@ -69,6 +69,11 @@ const isSameRow = (a: ShelfRow, b: ShelfRow) =>
 const without = (rows: ShelfRow[], others: ShelfRow[]) =>
   rows.filter((row) => !others.some((other) => isSameRow(row, other)));
 
+const compare = (a: string, b: string) => (a === b ? 0 : a < b ? -1 : 1);
+/** Rows that arrive in the index's order go into pages that are already at hand. */
+const inKeyOrder = (a: ShelfRow, b: ShelfRow) =>
+  compare(a.kind, b.kind) || compare(a.country, b.country) || a.position - b.position || compare(a.barcode, b.barcode);
+
 async function write(db: Db, accepted: Map<string, ShelvedRecord>, held: Map<string, ShelvedRecord>): Promise<void> {
   const newRows: ShelfRow[] = [];
   for (const [barcode, record] of accepted) {
@@ -81,7 +86,7 @@ async function write(db: Db, accepted: Map<string, ShelvedRecord>, held: Map<str
         .where((is) => is.and(row))
         .execute();
   }
-  await putOnShelves(db, newRows);
+  await putOnShelves(db, newRows.sort(inKeyOrder));
   await putProducts(
     db,
     [...accepted].map(([barcode, record]) => ({ barcode, record: JSON.stringify(record) })),
