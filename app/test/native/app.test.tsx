@@ -6,10 +6,11 @@ import { useCameraPermissions } from 'expo-camera';
 import { File } from 'expo-file-system';
 import { openSettings } from 'expo-linking';
 import { shareAsync } from 'expo-sharing';
-import { Alert } from 'react-native';
+import { Alert, BackHandler } from 'react-native';
 import { App } from '../../App';
 
 const PEANUT_BAR = '9520000000066';
+const SPRING_WATER = '9520000000110';
 
 let server: ChildProcess;
 
@@ -39,8 +40,19 @@ const setCamera = (status: string) =>
     .mocked(useCameraPermissions)
     .mockReturnValue([{ status, granted: status === 'granted' }, jest.fn(), jest.fn()] as any);
 
-test('the phone’s own code goes from a fresh install to a verdict, an export and a deleted account', async () => {
+/** Android's back button: the latest listener that takes the press keeps it. */
+function watchSystemBack() {
+  const listeners = new Set<() => unknown>();
+  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_event, listener: any) => {
+    listeners.add(listener);
+    return { remove: () => listeners.delete(listener) };
+  });
+  return () => void [...listeners].reverse().some((listener) => listener());
+}
+
+test('the phone’s own code goes from a fresh install to a verdict, a trip, an export and a deleted account', async () => {
   jest.spyOn(Alert, 'alert').mockImplementation((_title, _message, buttons) => buttons!.at(-1)!.onPress!());
+  const pressSystemBack = watchSystemBack();
   setCamera('denied');
   render(<App />);
 
@@ -70,6 +82,18 @@ test('the phone’s own code goes from a fresh install to a verdict, an export a
   fireEvent(await screen.findByTestId('camera'), 'barcodeScanned', { type: 'ean13', data: PEANUT_BAR });
   expect(await screen.findByText('Contains peanut – Conflict for Minh')).toBeOnTheScreen();
   await press('Back');
+
+  await press('Trip');
+  await press('Subscribe');
+  await screen.findByRole('button', { name: 'Done' });
+  fireEvent(await screen.findByTestId('camera'), 'barcodeScanned', { type: 'ean13', data: SPRING_WATER });
+  await screen.findByText('1 item');
+  await press('Done');
+  await screen.findByRole('button', { name: 'Save 1 item' });
+  pressSystemBack();
+  await screen.findByRole('button', { name: 'Done' });
+  pressSystemBack();
+  await screen.findByRole('button', { name: 'Basket (1)' });
 
   await press('Settings', 'tab');
   await press(/Export my data/);
