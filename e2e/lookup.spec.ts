@@ -175,3 +175,11 @@ test('a report of wrong data is checked for length and reaches the server', asyn
   await button(page, 'Send report').click();
   await expect.poll(async () => JSON.stringify(await account.call('GET', '/me/export'))).toContain('holds two litres');
 });
+
+test('an ingredient that the reader does not know is named beside the badge', async ({ page, foodDatabase }) => {
+  const code = '4006381339995';
+  foodDatabase.add({ ...yogurt(code), ingredients_text: 'Rice, water, sugar, kaya (20%), salt.' });
+  await scanBarcode(page, code);
+  await expect(badge(page)).toContainText('Suitable');
+  await expect(text(page, 'Not recognised, so check these yourself: kaya')).toBeInViewport();
+});

@@ -24,11 +24,13 @@ function opensRecipe(following: readonly Token[]): boolean {
   return end > 0 && (following[end]?.key !== ')' || opensRecipe(following.slice(end + 1)));
 }
 
+export const isExplainedAt = (tokens: readonly Token[], index: number): boolean =>
+  opensRecipe(tokens.slice(index, index + 2 * LONGEST_REACH));
+
 /** Unlike "pesto (basil, oil)", "dairy-free pesto" and "pesto flavour". */
 function isRecipeUntold(tokens: readonly Token[], dish: Match, denied: readonly Match[]): boolean {
   const { from, to } = nameAround(tokens, dish);
-  if (opensRecipe(tokens.slice(to, to + 2 * LONGEST_REACH))) return false;
-  if (tokens.slice(from, to).some(({ key }) => FLAVOUR_WORDS.has(key))) return false;
+  if (isExplainedAt(tokens, to) || tokens.slice(from, to).some(({ key }) => FLAVOUR_WORDS.has(key))) return false;
   return !denied.some((name) => name.subject === dish.subject && name.from >= from && name.to <= to);
 }
 

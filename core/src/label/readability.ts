@@ -30,6 +30,9 @@ const FOREIGN_WEIGHT = 20;
 /** On a pack with several languages or much other text, one list of this many ingredients is enough. */
 const WHOLE_LIST = 5;
 
+export const isKnownWord = ({ word, key, spelling }: Token): boolean =>
+  word !== undefined || isAdditiveCode(key) || TECHNICAL_NAME.test(spelling);
+
 interface Tally {
   words: number;
   known: number;
@@ -39,7 +42,8 @@ interface Tally {
 
 function tally(tokens: readonly Token[]): Tally {
   const counts = { words: 0, known: 0, ingredients: 0, foreign: 0 };
-  for (const { kind, key, word, spelling, repair } of tokens) {
+  for (const token of tokens) {
+    const { kind, key, word, repair } = token;
     if (kind !== 'word') continue;
 
     // Words of one or two letters belong to every language, and to a photo's noise.
@@ -48,7 +52,7 @@ function tally(tokens: readonly Token[]): Tally {
     if (key >= FIRST_NON_LATIN && OTHER_SCRIPT.test(key)) counts.foreign = Infinity;
     else if (word?.language === 'other') counts.foreign += 1;
     else if (repair) counts.known += repair === 'guess' ? 0.5 : 1;
-    else if (word || isAdditiveCode(key) || TECHNICAL_NAME.test(spelling)) {
+    else if (isKnownWord(token)) {
       counts.known += 1;
       if (word?.isIngredient ?? isAdditiveCode(key)) counts.ingredients += 1;
     }

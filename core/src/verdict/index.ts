@@ -11,3 +11,4 @@ export * from './rules/nutrientLimits';
 export * from './rules/substanceRules';
 export * from './sources';
 export type * from './types';
+export * from './unrecognised';

@@ -30,11 +30,11 @@ export const DISHES: { madeWith: SubjectId[]; names: Terms; lookalikes?: Terms }
   {
     madeWith: ['gluten', 'wheat'],
     names: {
-      en: `bread, breaded, battered, sourdough, bagel, bun?, pita, pitta, flour tortilla, tortilla wrap, ciabatta, focaccia, baguette, crouton, cracker, pretzel, wafer, filo, phyllo dough/sheet, noodle, ramen, macaroni, spaghetti, lasagne, lasagna, tagliatelle, fusilli, ravioli, tortellini, gnocchi, dumpling, wonton, tempura, tabbouleh, roux, gingerbread, soy/soya/teriyaki/hoisin sauce, shoyu`,
-      fr: `pain de mie/campagne, pain spécial, pain d'épices, biscotte, levain, gaufrette, spéculoos, nouille, pâtes alimentaires, pâte à pizza, taboulé`,
-      de: `brot, nudeln, teigwaren, spätzle, sauerteig, waffel, oblate, oblaten, lebkuchen`,
-      es: `fideo, oblea, barquillo, masa madre`,
-      it: `grissini, cialda, lievito madre`,
+      en: `bread, breaded, battered, sourdough, bagel, bun?, pita, pitta, flour tortilla, tortilla wrap, ciabatta, focaccia, baguette, crouton, cracker, pretzel, wafer, filo, phyllo dough/sheet, noodle, ramen, macaroni, spaghetti, lasagne, lasagna, tagliatelle, linguine, penne, fettuccine, farfalle, fusilli, chapati, paratha, crumpet, stuffing, ravioli, tortellini, gnocchi, dumpling, wonton, tempura, tabbouleh, roux, gingerbread, soy/soya/teriyaki/hoisin sauce, shoyu`,
+      fr: `pain de mie/campagne, pain spécial, pain d'épices, biscotte, levain, gaufrette, spéculoos, nouille, pâtes alimentaires, pâte à pizza, pâte phyllo, feuille de brick, coquillette, taboulé`,
+      de: `brot, nudeln, teigwaren, spätzle, sauerteig, waffel, oblate, oblaten, semmel, brezel, lebkuchen`,
+      es: `fideo, macarrones, picatostes, rebozado, oblea, barquillo, masa madre`,
+      it: `grissini, taralli, piadina, fette biscottate, cialda, lievito madre`,
       vi: `nui, bột chiên giòn/xù`,
     },
     lookalikes: {
@@ -60,6 +60,7 @@ export const DISHES: { madeWith: SubjectId[]; names: Terms; lookalikes?: Terms }
     names: {
       en: `custard, hollandaise, béarnaise, carbonara, lemon curd, caesar dressing`,
       es: `natillas`,
+      vi: `bánh flan`,
       it: `crema pasticcera`,
     },
     lookalikes: { en: `custard apple` },
@@ -67,17 +68,17 @@ export const DISHES: { madeWith: SubjectId[]; names: Terms; lookalikes?: Terms }
   {
     madeWith: ['milk'],
     names: {
-      en: `white chocolate, margarine, toffee, fudge, butterscotch, ganache, pesto, tzatziki, raita, gelato`,
+      en: `white chocolate, margarine, toffee, fudge, butterscotch, ganache, pesto, tzatziki, raita, gelato, alfredo sauce, ranch dressing, rice pudding`,
       fr: `chocolat blanc`,
       de: `weiße/weißer schokolade`,
-      es: `chocolate blanco`,
+      es: `chocolate blanco, helado`,
       it: `cioccolato bianco, stracciatella`,
     },
   },
   {
     madeWith: ['egg'],
     names: {
-      en: `mayonnaise, mayo?, aioli, tartare/tartar sauce, coleslaw, royal icing, nougat?, macaron, macaroon`,
+      en: `mayonnaise, mayo?, aioli, tartare/tartar sauce, coleslaw, salad cream, pavlova, royal icing, nougat?, macaron, macaroon`,
       fr: `nougat?`,
       de: `remoulade`,
       es: `mayonesa, mahonesa, alioli, turrón`,
@@ -91,12 +92,12 @@ export const DISHES: { madeWith: SubjectId[]; names: Terms; lookalikes?: Terms }
   },
   {
     madeWith: ['sesame'],
-    names: { en: `halva, halvah, hummus, houmous, zaatar, za'atar, dukkah, baba ghanoush/ganoush, furikake` },
+    names: { en: `halva, halvah, halawa, hummus, houmous, zaatar, za'atar, dukkah, baba ghanoush/ganoush, furikake` },
   },
   { madeWith: ['soy'], names: { en: `gochujang, kecap, ponzu, black bean sauce` } },
   {
     madeWith: ['fish'],
     names: { en: `worcestershire, worcester sauce, dashi, caesar dressing, furikake, ponzu`, fr: `tapenade` },
   },
-  { madeWith: ['seafood'], names: { en: `xo sauce, bisque` } },
+  { madeWith: ['seafood'], names: { en: `xo sauce, tom yum, bisque` } },
 ];

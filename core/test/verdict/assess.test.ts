@@ -1,5 +1,12 @@
 import { textFingerprint, type KnownProduct, type Level } from '@scanner/core/model';
-import { assess, flaggedIngredients, isReadableText, markedText, readProduct } from '@scanner/core/verdict';
+import {
+  assess,
+  flaggedIngredients,
+  isReadableText,
+  markedText,
+  readProduct,
+  unrecognisedIngredients,
+} from '@scanner/core/verdict';
 import { expect, test } from 'vitest';
 import { aged, member, product, TODAY, verdictOn } from './fixtures';
 
@@ -91,4 +98,15 @@ test('merges reasons over members and marks their words in the cleaned text', ()
 
 test('tells a readable text from another', () => {
   expect(['Sucre, sel', 'Cukier, sól', ''].map((text) => isReadableText(text))).toEqual([true, false, false]);
+});
+
+test('names the ingredients that it does not know, while they could matter to an allergy', () => {
+  const unknownIn = (ingredientsText: string, memberId = 'child') => {
+    const known = product({ ingredientsText: `Rice, water, sugar, salt, sunflower oil, ${ingredientsText}` });
+    return unrecognisedIngredients(known, assess(known, family, [memberId], TODAY)!);
+  };
+  expect(unknownIn('Kaya Lulada (20%), E330, lulo 5%')).toEqual(['Kaya Lulada', 'lulo']);
+  expect(unknownIn('kaya (coconut, sugar), lulo juice')).toEqual([]);
+  expect(unknownIn('lulo', 'adult')).toEqual([]);
+  expect(unknownIn('lulo, almonds')).toEqual([]);
 });

@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Card, Column, Icon, Inline, Text } from '../../components';
 import { useFamily } from '../../hooks/data';
-import { useFormats } from '../../i18n/useFormats';
 import { SPACE } from '../../theme';
-import { CAVEAT_ICONS, caveatsOf, needsPhoto } from './caveats';
+import { needsPhoto, useCaveats } from './caveats';
 import { MemberRow } from './MemberRow';
 import { OverallBadge } from './OverallBadge';
 
@@ -18,14 +17,10 @@ interface Props {
 
 /** "Who can have this?": the badge, what limits it, and a row for each member. */
 export function VerdictCard({ product, assessment, onPhotograph }: Props) {
-  const { t } = useTranslation(['result', 'common']);
-  const { ago } = useFormats();
+  const { t } = useTranslation();
+  const wordCaveats = useCaveats();
   const leftOut = useFamily().profiles.filter(({ id }) => !assessment.verdicts.some(({ member }) => member.id === id));
-  const caveats = caveatsOf(product, assessment, leftOut.length > 0);
-  const values = {
-    names: leftOut.map(({ name }) => name).join(', '),
-    age: product.record && ago(product.record.fetchedAt),
-  };
+  const caveats = wordCaveats(product, assessment, leftOut);
   const offersPhoto = needsPhoto(product, assessment);
 
   return (
@@ -33,21 +28,16 @@ export function VerdictCard({ product, assessment, onPhotograph }: Props) {
       <OverallBadge assessment={assessment} />
       {(caveats.length > 0 || offersPhoto) && (
         <Column gap={SPACE.tight} style={styles.caveats}>
-          {caveats.map((caveat) => (
-            <Inline key={caveat} gap={8}>
-              <Icon name={CAVEAT_ICONS[caveat]} size={17} color="caution" />
-              <Text variant={caveat === 'noConsent' ? 'label' : 'small'} style={styles.caveat}>
-                {t(`caveat.${caveat}`, values)}
+          {caveats.map(({ id, icon, text }) => (
+            <Inline key={id} gap={8}>
+              <Icon name={icon} size={17} color="caution" />
+              <Text variant={id === 'noConsent' ? 'label' : 'small'} style={styles.caveat}>
+                {text}
               </Text>
             </Inline>
           ))}
           {offersPhoto && (
-            <Button
-              kind="outline"
-              icon="camera-outline"
-              label={t('common:photographIngredients')}
-              onPress={onPhotograph}
-            />
+            <Button kind="outline" icon="camera-outline" label={t('photographIngredients')} onPress={onPhotograph} />
           )}
         </Column>
       )}

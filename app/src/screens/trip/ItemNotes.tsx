@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Column, Text } from '../../components';
 import { useFamily } from '../../hooks/data';
-import { useFormats } from '../../i18n/useFormats';
 import { useReasonLines } from '../../i18n/useReasonLines';
-import { caveatsOf } from '../result/caveats';
+import { useCaveats } from '../result/caveats';
 import type { Judged } from './items';
 
 const REASONS_SHOWN = 2;
@@ -11,7 +10,7 @@ const REASONS_SHOWN = 2;
 /** Why a product has its level, who else must not have it, and what limits the check. Result has the rest. */
 export function ItemNotes({ item: { product, assessment, memberIds, notFor } }: { item: Judged }) {
   const { t } = useTranslation('result');
-  const { ago } = useFormats();
+  const wordCaveats = useCaveats();
   const lines = useReasonLines();
   const { profiles } = useFamily();
   if (!assessment) return null;
@@ -20,16 +19,12 @@ export function ItemNotes({ item: { product, assessment, memberIds, notFor } }: 
   const unmentioned = profiles.filter(
     ({ id }) => !memberIds.includes(id) && !notFor.some(({ member }) => member.id === id),
   );
-  const values = {
-    names: unmentioned.map(({ name }) => name).join(', '),
-    age: product.record && ago(product.record.fetchedAt),
-  };
   const notes = [
     ...notFor.map((verdict) => ({ text: lines.notFor(verdict), color: 'conflict' as const })),
     ...reasons.slice(0, REASONS_SHOWN).map((text) => ({ text, color: undefined })),
     ...[
       ...(reasons.length > REASONS_SHOWN ? [t('moreReasons', { count: reasons.length - REASONS_SHOWN })] : []),
-      ...caveatsOf(product, assessment, unmentioned.length > 0).map((caveat) => t(`caveat.${caveat}`, values)),
+      ...wordCaveats(product, assessment, unmentioned).map(({ text }) => text),
     ].map((text) => ({ text, color: 'muted' as const })),
   ];
 

@@ -4,7 +4,7 @@ export const egg: Subject = {
   names: {
     en: `egg~, eggwhite, eggyolk, eggnog, yolk, albumen, albumin, ovalbumin, ovomucoid, lysozyme, e1105, meringue, egs, livetin, ovoglobulin, ovotransferrin, vitellin, omelette, omelet, omelett, frittata, advocaat`,
     fr: `oeuf*, jaunes frais/liquides/pasteurisés, ovoproduit, albumine, euf`,
-    de: `ei?, eier*, eiern, eigelb*, eiklar*, eidotter, dotter, eipulver, vollei*, hühnerei, huehnerei, trockenei, flüssigei, frischei, eiweiß,  lysozym, wachtelei, baiser?, bio/freiland ei`,
+    de: `ei?, eier*, eiern, eigelb*, eiklar*, eidotter, dotter, eipulver, vollei*, hühnerei, huehnerei, trockenei, flüssigei, frischei, eiweiß,  lysozym, wachtelei, rührei?, spiegelei, baiser?, bio/freiland ei`,
     es: `huevo*~, yema, ovoalbúmina, albúmina, lisozima, merengue, huevina, clara pasteurizada/deshidratada/líquida`,
     it: `uovo*, uova*, tuorlo, tuorli, albume, lisozima, ovoprodotti, meringa, meringhe, zabaione`,
     vi: `trứng, lòng đỏ/trắng, hột gà/vịt, trứng gà/vịt/cút/muối, bột/trắng trứng`,
