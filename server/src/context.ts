@@ -33,7 +33,9 @@ export async function openContext(settings: Config): Promise<OpenContext> {
     if (config.throwAwayData) await rm(dataDir, { recursive: true, force: true });
   };
   try {
-    return { config, db, sealer: createSealer(await loadKeys(db, config)), close };
+    // Under SQLite's write lock, two first starts cannot both make the key file.
+    const keys = await db.transaction().execute((transaction) => loadKeys(transaction, config));
+    return { config, db, sealer: createSealer(keys), close };
   } catch (error) {
     await close();
     throw error;

@@ -17,14 +17,29 @@ const CACHED_STATEMENTS = 500;
 const LOCK_TIMEOUT_MS = 5000;
 const LOCK_POLL_MS = 2;
 
-function openFile(file: string): SqliteDatabase {
+const isLocked = (error: unknown) => error instanceof Sqlite.SqliteError && error.code.startsWith('SQLITE_BUSY');
+
+/** Waits for another process's write lock on a timer, and often enough to slip in between an import's batches. */
+async function whenUnlocked<Result>(work: () => Result | Promise<Result>): Promise<Result> {
+  for (let deadline; ; await sleep(LOCK_POLL_MS)) {
+    try {
+      return await work();
+    } catch (error) {
+      deadline ??= performance.now() + LOCK_TIMEOUT_MS;
+      if (!isLocked(error) || performance.now() > deadline) throw error;
+    }
+  }
+}
+
+async function openFile(file: string): Promise<SqliteDatabase> {
   const database = new Sqlite(file);
-  database.pragma('journal_mode = WAL');
+  // When two processes switch a new file at once, SQLite refuses one of them without waiting.
+  await whenUnlocked(() => database.pragma('journal_mode = WAL'));
   // A write that was acknowledged survives a power cut.
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
   database.pragma('secure_delete = ON');
-  // SQLite's own wait for a lock would stop the whole process: see `patient`.
+  // SQLite's own wait for a lock would stop the whole process: see `whenUnlocked`.
   database.pragma('busy_timeout = 0');
 
   // Kysely prepares every query anew, which costs more than a read by key does.
@@ -42,21 +57,9 @@ function openFile(file: string): SqliteDatabase {
   return { prepare, close: () => database.close() };
 }
 
-const isLocked = (error: unknown) => error instanceof Sqlite.SqliteError && error.code.startsWith('SQLITE_BUSY');
-
-/** Waits for another process's write lock on a timer, and often enough to slip in between an import's batches. */
 const patient = (connection: DatabaseConnection): DatabaseConnection => ({
   streamQuery: (query) => connection.streamQuery(query),
-  async executeQuery(query) {
-    for (let deadline; ; await sleep(LOCK_POLL_MS)) {
-      try {
-        return await connection.executeQuery(query);
-      } catch (error) {
-        deadline ??= performance.now() + LOCK_TIMEOUT_MS;
-        if (!isLocked(error) || performance.now() > deadline) throw error;
-      }
-    }
-  },
+  executeQuery: (query) => whenUnlocked(() => connection.executeQuery(query)),
 });
 
 class PatientDriver extends SqliteDriver {
@@ -83,7 +86,7 @@ class TransactionalAdapter extends SqliteAdapter {
 }
 
 export const sqliteDialect = (dataDir: string): Dialect => ({
-  createDriver: () => new PatientDriver({ database: openFile(sqliteFile(dataDir)) }),
+  createDriver: () => new PatientDriver({ database: () => openFile(sqliteFile(dataDir)) }),
   createAdapter: () => new TransactionalAdapter(),
   createQueryCompiler: () => new SqliteQueryCompiler(),
   createIntrospector: (db) => new SqliteIntrospector(db),
