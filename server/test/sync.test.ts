@@ -1,7 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { addProfile, addPurchase, addScan, ok, PRODUCT_KEY, refusal, storedRows, useServer } from './support';
+import {
+  addProfile,
+  addPurchase,
+  addScan,
+  backUpAccount,
+  ok,
+  PRODUCT_KEY,
+  refusal,
+  storedRows,
+  useServer,
+} from './support';
 
 const server = useServer();
 const newChange = () => ({ 'idempotency-key': randomUUID() });
@@ -94,4 +104,26 @@ test('a revision from beyond a restored backup is answered with the present one'
   const { shopper, scan } = await subscriber();
   const page = await ok(shopper.get(`/scans?since=${Number.MAX_SAFE_INTEGER}`));
   expect(page).toMatchObject({ items: [], revision: scan.revision });
+});
+
+test('a client that has seen a change which a restore lost is told so, and its writes wait', async () => {
+  const { shopper, scan } = await subscriber();
+  const lastChange = async () => ({ 'x-last-change-id': (await ok(shopper.get('/me'))).lastChangeId });
+  const backedUp = await lastChange();
+  const restore = await backUpAccount(server.context, shopper.userId);
+  await addPurchase(shopper, scan.id);
+  const lost = await lastChange();
+  await restore();
+
+  expect(await refusal(shopper.get('/me', lost))).toBe('409 server_restored');
+  expect(await refusal(shopper.patch('/me', { locale: 'vi' }, lost))).toBe('409 server_restored');
+  expect((await ok(shopper.get('/me', backedUp))).user.locale).toBe('en');
+});
+
+test('a lost session is told apart from a deleted account', async () => {
+  const { shopper } = await subscriber();
+  const headers = { 'x-account-id': shopper.userId, 'x-last-change-id': randomUUID() };
+  expect(await refusal(server.anonymous.get('/me', headers))).toBe('401 session_lost');
+  await ok(shopper.delete('/me'));
+  expect(await refusal(server.anonymous.get('/me', headers))).toBe('401 unauthenticated');
 });

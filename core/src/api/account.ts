@@ -3,7 +3,13 @@ import { consentSchema, languageSchema, timestampSchema, userSchema } from '../m
 import { revisionSchema } from './paging';
 
 /** `GET /me`. While `revision` is what a device last saw, it has nothing to fetch. */
-export const accountSchema = z.object({ user: userSchema, consent: consentSchema, revision: revisionSchema });
+export const accountSchema = z.object({
+  user: userSchema,
+  consent: consentSchema,
+  revision: revisionSchema,
+  /** The id of the write that took `revision`, to send back as `SYNC_HEADERS.lastChange`. */
+  lastChangeId: z.string().optional(),
+});
 
 /** `PATCH /me`, answered with the user. */
 export const userEditSchema = z.object({ locale: languageSchema });

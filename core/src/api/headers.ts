@@ -6,6 +6,8 @@ export const SYNC_HEADERS = {
   change: 'idempotency-key',
   /** `Consent.withdrawnAt` as the device knows it. If it is out of date, a write gets `consent_changed`. */
   withdrawal: 'x-consent-withdrawn-at',
+  /** The latest change that the device knows was applied. If the server has lost it, the answer is `server_restored`. */
+  lastChange: 'x-last-change-id',
 } as const;
 
 /** The value of the `withdrawal` header while consent has never been withdrawn. */

@@ -1,8 +1,10 @@
 import { accountSchema, consentChoiceSchema, userEditSchema } from '@scanner/core/api';
 import { consentSchema, userSchema } from '@scanner/core/model';
 import { forgetErasedRows } from '../database/open';
+import { ApiError } from '../errors';
 import { NO_CONTENT, type Routes } from '../http/types';
 import { applyChange } from '../sync/changes';
+import { hasSeenLostChange } from '../sync/restores';
 import { saveConsent } from './consent';
 import { accountExportSchema, exportAccount } from './exportAccount';
 import { deleteUser, readUser, toConsent, toUser } from './users';
@@ -10,9 +12,11 @@ import { deleteUser, readUser, toConsent, toUser } from './users';
 export const accountRoutes: Routes = (app, context) => {
   const { db, config } = context;
 
-  app.get('/me', { schema: { response: { 200: accountSchema } } }, async ({ user }) => {
-    const row = await readUser(db, user.id);
-    return { user: toUser(row), consent: toConsent(row), revision: row.revision };
+  app.get('/me', { schema: { response: { 200: accountSchema } } }, async (request) => {
+    if (await hasSeenLostChange(db, request.user.id, request)) throw new ApiError('server_restored');
+    const row = await readUser(db, request.user.id);
+    const lastChangeId = row.last_change_id ?? undefined;
+    return { user: toUser(row), consent: toConsent(row), revision: row.revision, lastChangeId };
   });
 
   app.patch('/me', { schema: { body: userEditSchema, response: { 200: userSchema } } }, async (request) => {

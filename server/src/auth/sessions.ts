@@ -8,6 +8,7 @@ import type { Context } from '../context';
 import type { UserRow } from '../database/tables';
 import { ApiError } from '../errors';
 import type { App } from '../http/types';
+import { hasSeenLostChange } from '../sync/restores';
 
 declare module 'fastify' {
   /** Set on routes that need a sign-in, as the account was when the request arrived. */
@@ -69,6 +70,9 @@ export function requireSignIn(app: App, { db, config }: Context): void {
     reply.header('cache-control', 'no-store');
     const row = await findUser(tokenOf(request));
     const claimedId = request.headers[SYNC_HEADERS.account];
+    if (!row && typeof claimedId === 'string' && (await hasSeenLostChange(db, claimedId, request))) {
+      throw new ApiError('session_lost');
+    }
     if (!row || (claimedId !== undefined && claimedId !== row.id)) throw new ApiError('unauthenticated');
     request.user = toUser(row);
     request.consent = toConsent(row);

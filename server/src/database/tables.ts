@@ -32,6 +32,8 @@ export interface UserRow {
   consent_granted_at: string | null;
   consent_withdrawn_at: string | null;
   revision: number;
+  /** The row of `applied_changes` that took `revision`. */
+  last_change_id: string | null;
 }
 
 export interface ProfileRow extends OwnedRow {
@@ -96,7 +98,7 @@ export interface Tables extends ProductTables, ReportTables {
   journal_entries: JournalEntryRow;
   data_reports: DataReportRow;
   deletions: SyncedRow & { from_table: DeletableTable };
-  /** `id` is the idempotency key. */
+  /** Every write to an account. `id` is its idempotency key, if it had one. */
   applied_changes: OwnedRow;
   /** `id` is the store's own id of a subscription. */
   receipts: OwnedRow;
