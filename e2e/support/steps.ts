@@ -28,8 +28,8 @@ export async function enterCode(page: Page, email: string) {
 }
 
 /** From a fresh install to whatever follows sign-in. */
-export async function signIn(page: Page, email: string) {
-  await page.goto('/');
+export async function signIn(page: Page, email: string, address = '/') {
+  await page.goto(address);
   await page.getByRole('checkbox', { name: 'I understand' }).click();
   await button(page, 'Continue').click();
   await enterCode(page, email);

@@ -1,4 +1,4 @@
-export { ok, useServer } from '../../../server/test/support';
+export { backUpAccount, ok, useServer, type Shopper } from '../../../server/test/support';
 export * from './contents';
 export * from './device';
 export * from './disk';

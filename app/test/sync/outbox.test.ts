@@ -100,16 +100,6 @@ describe('the outbox', () => {
     expect(phone.calls).toEqual(['GET /me']);
   });
 
-  it('reads everything again from a server that was restored to an earlier revision', async () => {
-    const { phone, tablet, shopper } = await household(server);
-    await server.context.db.updateTable('users').set({ revision: 50 }).where('id', '=', shopper.userId).execute();
-    await phone.sync();
-    await server.context.db.updateTable('users').set({ revision: 10 }).where('id', '=', shopper.userId).execute();
-    const purchase = await buy(tablet);
-    await syncInTurn(tablet, phone);
-    expect(await phone.purchases()).toEqual([purchase]);
-  });
-
   it('sends by itself after a change, and again with a pause when that fails', async () => {
     const { phone } = await household(server);
     phone.network = OFFLINE;

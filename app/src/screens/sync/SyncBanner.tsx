@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Column, Notice } from '../../components';
 import { useAccount, useSyncStatus } from '../../hooks/data';
 
-const NOTICES = ['storeRebuilt', 'withdrawnElsewhere'] as const;
+const NOTICES = ['storeRebuilt', 'withdrawnElsewhere', 'serverRestored'] as const;
 
 /** What the user should know of syncing. Nothing while all is well, so a routine send never moves the screen. */
 export function SyncBanner() {

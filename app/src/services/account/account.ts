@@ -1,7 +1,7 @@
 import type { Session } from '@scanner/core/api';
 import type { Language, User } from '@scanner/core/model';
 import { createStore } from 'zustand/vanilla';
-import { createApi, type ApiResult } from '../api';
+import { createApi, type ApiResult, type Caller } from '../api';
 import type { Platform } from '../store/platform';
 import type { Change } from '../sync/changes';
 import type { Topic } from '../sync/draft';
@@ -22,7 +22,12 @@ const LOOKUP_TIMING = { soonMs: 250 };
 /** A signed-in user's data. Writes resolve once they are stored on the device, and reject if they could not be. */
 export type Account = ReturnType<typeof createAccount>;
 
-export function createAccount(replica: Replica, session: Session, platform: Platform, onUnauthenticated: () => void) {
+export function createAccount(
+  replica: Replica,
+  session: Session,
+  platform: Platform,
+  onUnauthenticated: Caller['onUnauthenticated'],
+) {
   const { clock, random, connection } = platform;
   const snapshot = createStore(() => snapshotOf(replica, true));
   const publish = (online = snapshot.getState().sync.online) =>
@@ -34,7 +39,13 @@ export function createAccount(replica: Replica, session: Session, platform: Plat
     if (online) wake();
   }
 
-  const api = createApi(connection, { token: session.token, userId: session.user.id, onReachable, onUnauthenticated });
+  const api = createApi(connection, {
+    token: session.token,
+    userId: session.user.id,
+    lastChangeId: () => replica.state.lastChangeId,
+    onReachable,
+    onUnauthenticated,
+  });
   const context = { replica, api, clock, random };
   const { products, lookUpAwaited, hasRecentAnswer } = createProducts(context);
   const synchronising = createRepeater(createSynchronise(replica, api, clock), clock, SYNC_TIMING);

@@ -25,6 +25,8 @@ export interface SyncStatus {
   storeRebuilt: boolean;
   /** Consent was withdrawn on another device, which erased the health data here. Clear it with `sync.dismiss`. */
   withdrawnElsewhere: boolean;
+  /** The server went back to a backup, and is sent what it lost. Clear it with `sync.dismiss`. */
+  serverRestored: boolean;
 }
 
 /** What is known of an account without asking the store. Each part keeps its identity until it changes. */
@@ -65,6 +67,7 @@ export function snapshotOf(contents: Contents, online: boolean, before?: Snapsho
       catchingUp: state.filled !== 'everything',
       storeRebuilt: state.notices.includes('storeRebuilt'),
       withdrawnElsewhere: state.notices.includes('withdrawnElsewhere'),
+      serverRestored: state.notices.includes('serverRestored'),
     }),
   };
 }

@@ -1,7 +1,7 @@
-import { errorReplySchema, SYNC_HEADERS } from '@scanner/core/api';
+import { errorReplySchema, SYNC_HEADERS, type ApiErrorCode } from '@scanner/core/api';
 import axios, { AxiosError, type AxiosAdapter, type AxiosResponse } from 'axios';
 import type { z } from 'zod';
-import type { ApiResult } from './result';
+import { refusalCode, type ApiResult } from './result';
 
 export const TIMEOUT_MS = 15_000;
 
@@ -29,8 +29,9 @@ export interface Connection {
 export interface Caller {
   token: string;
   userId: string;
+  lastChangeId?(): string | undefined;
   onReachable?(reachable: boolean): void;
-  onUnauthenticated?(): void;
+  onUnauthenticated?(code?: ApiErrorCode): void;
 }
 
 function resultOf<Reply>({ status, data, headers }: AxiosResponse, reply?: z.ZodType<Reply>): ApiResult<Reply> {
@@ -70,7 +71,7 @@ export function createApi(connection: Connection, caller?: Caller): Api {
           url: path,
           params: query,
           data: body,
-          headers: { ...headers, 'content-type': contentType },
+          headers: { [SYNC_HEADERS.lastChange]: caller?.lastChangeId?.(), ...headers, 'content-type': contentType },
         });
       } catch (error) {
         caller?.onReachable?.(false);
@@ -78,8 +79,9 @@ export function createApi(connection: Connection, caller?: Caller): Api {
         return { ok: false, failure: { kind: timedOut ? 'timeout' : 'offline' } };
       }
       caller?.onReachable?.(true);
-      if (response.status === 401) caller?.onUnauthenticated?.();
-      return resultOf(response, reply);
+      const result = resultOf(response, reply);
+      if (!result.ok && response.status === 401) caller?.onUnauthenticated?.(refusalCode(result.failure));
+      return result;
     },
   };
 }

@@ -73,14 +73,14 @@ export function createSessionManager(platform: Platform) {
   }
 
   /** The store is kept only while it holds something that the server does not. */
-  async function end({ expired = false, erase = false }): Promise<void> {
+  async function end({ expired = false, erase = false, serverLostData = false }): Promise<void> {
     await secrets.remove(SESSION);
     state.setState({ status: 'signedOut', expired, failure: undefined });
     if (!opened) return;
     const { keyring, replica } = opened;
     const hasBasket = await replica.read(readBasket).then(Boolean, () => true);
     await close();
-    if (erase || !(hasBasket || replica.outbox.entries.length > 0)) await keyring.erase();
+    if (erase || !(serverLostData || hasBasket || replica.outbox.entries.length > 0)) await keyring.erase();
   }
 
   /** Resolves once the family is in the store, or the run that should bring it has failed. */
@@ -100,11 +100,8 @@ export function createSessionManager(platform: Platform) {
     const whileOpen = (task: () => Promise<void>) => () =>
       void step(async () => (opened?.replica === replica ? task() : undefined));
 
-    const account = createAccount(
-      replica,
-      session,
-      platform,
-      whileOpen(() => end({ expired: true })),
+    const account = createAccount(replica, session, platform, (code) =>
+      whileOpen(() => end({ expired: true, serverLostData: code === 'session_lost' }))(),
     );
     opened = { keyring, replica, account };
     replica.onDamage = whileOpen(() => open(session, { rebuild: true }));

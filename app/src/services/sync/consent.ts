@@ -1,6 +1,6 @@
 // What a change of consent erases from the device.
 import { NO_HEALTH_FIELDS, type Consent, type ProductNotes, type Profile, type Purchase } from '@scanner/core/model';
-import type { Change, QueuedChange } from './changes';
+import { isWithdrawal, type Change, type QueuedChange } from './changes';
 import type { Draft } from './draft';
 import { sameContent } from './profileMerge';
 import { replayConsent } from './replay';
@@ -64,7 +64,7 @@ export async function chooseConsent(draft: Draft, granted: boolean, at: string):
 
 /** Takes in the server's consent. If it was changed elsewhere, what that voids is erased before anything is sent. */
 export async function learnConsent(draft: Draft, consent: Consent): Promise<void> {
-  const { consent: known, revisions, notices, filled } = draft.state;
+  const { consent: known, revisions, filled } = draft.state;
   draft.set({ consent });
   if (filled === 'nothing' && draft.outbox.entries.length === 0) return;
 
@@ -74,19 +74,45 @@ export async function learnConsent(draft: Draft, consent: Consent): Promise<void
     const wasGranted = replayConsent(known, draft.outbox).healthDataGranted;
     await eraseHealthData(draft);
     draft.set({ revisions: { ...revisions, profiles: 0, notes: 0, journal: 0 } });
-    if (wasGranted) draft.set({ notices: [...new Set([...notices, 'withdrawnElsewhere' as const])] });
+    if (wasGranted) draft.notify('withdrawnElsewhere');
   } else if (!isSameData(consent, known)) {
     await eraseAnalyses(draft);
     draft.set({ revisions: { ...revisions, notes: 0 } });
   }
 }
 
+const isLater = (time: string | null, other: string | null): time is string => (time ?? '') > (other ?? '');
+
+/** A restored server's withdrawal is news only if it is later than the one that the device knows. */
+export async function learnLaterWithdrawal(draft: Draft, restored: Consent): Promise<void> {
+  if (!isLater(restored.withdrawnAt, draft.state.consent.withdrawnAt)) return;
+  await learnConsent(draft, { ...restored, healthDataGranted: false });
+}
+
+/** Takes in a restored server's consent. Gives the choices that it has lost and that no later choice overrules. */
+export async function takeRestoredConsent(draft: Draft, restored: Consent): Promise<Change[]> {
+  const known = draft.state.consent;
+  if (isSameData(known, restored)) return [];
+  draft.set({ consent: restored });
+  await eraseAnalyses(draft);
+  if (isWithdrawing(draft)) return [];
+
+  const choices: Change[] = [];
+  if (isLater(known.withdrawnAt, restored.withdrawnAt) && isLater(known.withdrawnAt, restored.grantedAt)) {
+    choices.push({ type: 'setConsent', granted: false, at: known.withdrawnAt });
+  }
+  if (known.healthDataGranted && known.grantedAt && (choices.length > 0 || !restored.healthDataGranted)) {
+    choices.push({ type: 'setConsent', granted: true, at: known.grantedAt });
+  }
+  return choices;
+}
+
 // A reply can be older than a choice that is still queued, and must not bring back what that choice erased.
 
 const isWithdrawing = (draft: Draft) => draft.outbox.consentChoices.some(({ granted }) => !granted);
 
-export const admitProfile = (draft: Draft, profile: Profile): Profile =>
-  isWithdrawing(draft) ? bareProfile(profile) : profile;
+export const admitProfile = (draft: Draft, profile: Profile, aboutToQueue: Change[] = []): Profile =>
+  isWithdrawing(draft) || aboutToQueue.some(isWithdrawal) ? bareProfile(profile) : profile;
 
 export function confirmPurchase(draft: Draft, purchase: Purchase): void {
   draft.confirmed.purchase.set(purchase.id, isWithdrawing(draft) ? barePurchase(purchase) : purchase);

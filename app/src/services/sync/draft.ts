@@ -3,7 +3,7 @@ import type { RowAddress, RowStore, RowWrite } from '../store/rowStore';
 import { subjectOf, type Change } from './changes';
 import type { Outbox } from './outbox';
 import { LIST_RULES, replayListed, type Listed, type ListKind } from './replay';
-import { isSameData, type AccountState } from './state';
+import { isSameData, type AccountState, type Notice } from './state';
 
 export const STATE_ROW: RowAddress = { kind: 'value', id: 'state' };
 export const BASKET_ROW: RowAddress = { kind: 'value', id: 'basket' };
@@ -56,6 +56,17 @@ export class Draft implements Contents {
 
   queue(changes: readonly Change[]): void {
     this.outbox = this.outbox.add(changes, this.newId);
+  }
+
+  /** Queues changes that were made before all that is queued now. */
+  queueFirst(changes: readonly Change[]): void {
+    // Each device that saw a withdrawal sends it again. Under one id it erases only once.
+    const idOf = (change: Change) => (change.type === 'setConsent' && !change.granted ? change.at : this.newId());
+    this.outbox = this.outbox.addFirst(changes, idOf);
+  }
+
+  notify(notice: Notice): void {
+    this.set({ notices: [...new Set([...this.state.notices, notice])] });
   }
 
   /** The rows that make the store match this draft. */

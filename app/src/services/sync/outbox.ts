@@ -47,6 +47,12 @@ export class Outbox {
     return new Outbox([...this.entries.filter(({ id }) => !cured.has(id)), ...added]);
   }
 
+  addFirst(changes: readonly Change[], idOf: (change: Change) => string): Outbox {
+    const first = (this.entries[0]?.sequence ?? 0) - changes.length;
+    const added = changes.map((change, index) => ({ id: idOf(change), sequence: first + index, change }));
+    return new Outbox([...added, ...this.entries]);
+  }
+
   /** Marks a change as refused, unless later changes to its record may cure it: then they are tried as one. */
   refuse(id: string, refusal: QueuedChange['refusal']): Outbox {
     const refused = this.find(id);

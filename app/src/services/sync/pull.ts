@@ -7,7 +7,7 @@ import { admitProfile, confirmNotes, confirmPurchase, learnConsent } from './con
 import type { Draft } from './draft';
 import { awaitLookups, DAY_MS, storeRecords } from './records';
 import type { Replica } from './replica';
-import { NOTHING_READ, type Feed } from './state';
+import type { Feed } from './state';
 
 /** Another device's scan this recent may be of a product that the catalogue is only about to get. */
 const RECENT_SCAN_MS = 3 * DAY_MS;
@@ -26,11 +26,10 @@ export async function pullAccount(replica: Replica, api: Api): Promise<ApiResult
   const userBefore = replica.state.user;
   const account = await api.request({ path: '/me', reply: accountSchema });
   if (!account.ok) return account;
-  const { user, consent, revision } = account.value;
+  const { user, consent, revision, lastChangeId } = account.value;
 
   await replica.update((draft) => {
-    // A server restored from a backup counts from an earlier revision.
-    if (Object.values(draft.state.revisions).some((read) => read > revision)) draft.set({ revisions: NOTHING_READ });
+    draft.set({ lastChangeId });
     // A purchase made while this answer travelled is newer than it.
     if (draft.state.user === userBefore) draft.set({ user });
     // A new grant waits for its profiles: alone, it would say that allergies were checked before we have them.

@@ -56,6 +56,7 @@ export function createPush(replica: Replica, api: Api, clock: Clock): () => Prom
       if (result.ok) {
         await replica.update((draft) => {
           draft.outbox = draft.outbox.remove(entry.id);
+          draft.set({ lastChangeId: entry.id });
           if (isJournalChange(entry.change)) draft.set({ journalLocked: false });
           return result.value(draft);
         });
@@ -63,7 +64,7 @@ export function createPush(replica: Replica, api: Api, clock: Clock): () => Prom
       }
 
       const { failure } = result;
-      if (failure.kind !== 'refused') return result;
+      if (failure.kind !== 'refused' || failure.code === 'server_restored') return result;
       if (isPassing(failure) && !hasFailedTooOften(entry, failure)) return result;
       if (failure.code === 'consent_changed') {
         const pulled = await pullAccount(replica, api);

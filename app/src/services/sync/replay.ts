@@ -69,9 +69,9 @@ export function replayProfiles(confirmed: readonly Profile[], outbox: Outbox): P
     const held = family.get(profile.id);
     if (!held) {
       if (!base) family.set(profile.id, profile);
-    } else if (base) {
+    } else {
       // Made on other content than is held now: until the user chooses, both versions count.
-      const fields = sameContent(held, base) ? profile : strictestOf(profile, held);
+      const fields = base && sameContent(held, base) ? profile : strictestOf(profile, held);
       family.set(profile.id, { ...profile, ...fields, version: held.version });
     }
   }

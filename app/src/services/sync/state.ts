@@ -1,7 +1,7 @@
 import { UNANSWERED_CONSENT, type Consent, type Profile, type User } from '@scanner/core/model';
 
 export type Feed = 'profiles' | 'scans' | 'notes' | 'journal';
-export type Notice = 'storeRebuilt' | 'withdrawnElsewhere';
+export type Notice = 'storeRebuilt' | 'withdrawnElsewhere' | 'serverRestored';
 
 /** The small part of an account, held in memory and stored as one row. The records in it are the server's. */
 export interface AccountState {
@@ -10,6 +10,8 @@ export interface AccountState {
   profiles: Profile[];
   /** The account's revision up to which each feed has been read. */
   revisions: Record<Feed, number>;
+  /** The latest change known to be on the server. A server that lacks it was restored from a backup. */
+  lastChangeId?: string;
   /** How far the first pull into this store has come. */
   filled: 'nothing' | 'family' | 'everything';
   /** The server answered a journal change with 403. */

@@ -1,9 +1,10 @@
-import type { Api, ApiResult } from '../api';
+import { refusalCode, type Api, type ApiResult } from '../api';
 import type { Clock } from '../store/platform';
 import { pullAccount, pullRecords } from './pull';
 import { createPush } from './push';
 import { tidyRecords } from './records';
 import type { Replica } from './replica';
+import { queueWhatWasLost } from './serverRestore';
 
 /**
  * One run of sync: send, then fetch. Sending comes first so that a change whose answer was lost is settled by its
@@ -17,7 +18,7 @@ export function createSynchronise(replica: Replica, api: Api, clock: Clock): () 
     return pushed.ok ? pullAccount(replica, api) : pushed;
   }
 
-  return async () => {
+  async function sendThenFetch(): Promise<ApiResult> {
     // Two cases must learn of another device's withdrawal first: changes rescued into a new store, and a withdrawal
     // of ours with a grant behind it, since ours would cover theirs up and the grant would then undo it.
     const looksFirst = replica.state.filled === 'nothing' || replica.outbox.consentChoices.length > 1;
@@ -32,5 +33,12 @@ export function createSynchronise(replica: Replica, api: Api, clock: Clock): () 
 
     const pulled = await pullRecords(replica, api, clock, account.value);
     return pulled.ok ? tidyRecords(replica, api, clock) : pulled;
+  }
+
+  return async () => {
+    const result = await sendThenFetch();
+    if (result.ok || refusalCode(result.failure) !== 'server_restored') return result;
+    const queued = await queueWhatWasLost(replica, api);
+    return queued.ok ? sendThenFetch() : queued;
   };
 }
