@@ -1,7 +1,14 @@
 import type { Page } from '@playwright/test';
+import type { DemoClient } from '../scripts/demoClient';
 import { button, CHILD, expect, field, goBack, heading, openTab, PARENT, signIn, test, text } from './support';
 
 const openMember = (page: Page, name: string) => page.getByRole('button', { name }).click();
+
+async function consentFromForm(page: Page) {
+  await button(page, 'Review consent').click();
+  await page.getByRole('switch', { name: 'Process health data' }).click();
+  await button(page, 'Continue').click();
+}
 
 test('the form names each fault, keeps what was typed, and asks before discarding it', async ({ page, account }) => {
   await account.addFamily();
@@ -54,11 +61,53 @@ test('consent can be given from a locked form, which keeps what was typed', asyn
   await field(page, 'Name').fill('Lan');
   await expect(page.getByRole('checkbox', { name: 'Egg' })).toBeDisabled();
 
-  await button(page, 'Review consent').click();
-  await page.getByRole('switch', { name: 'Process health data' }).click();
-  await button(page, 'Continue').click();
+  await consentFromForm(page);
   await expect(page.getByRole('checkbox', { name: 'Egg' })).toBeEnabled();
   await expect(field(page, 'Name')).toHaveValue('Lan');
+});
+
+test.describe('consent withdrawn on another device while the form is open', () => {
+  const peanut = (page: Page) => page.getByRole('checkbox', { name: 'Peanut' });
+
+  async function withdrawElsewhere(page: Page, account: DemoClient) {
+    await account.call('PUT', '/consent', { healthDataGranted: false });
+    await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+    await expect(peanut(page)).toBeDisabled();
+    await expect(peanut(page)).not.toBeChecked();
+  }
+
+  test.beforeEach(async ({ page, account }) => {
+    await account.addFamily({ ...CHILD, allergies: ['peanut'] });
+    await signIn(page, account.email);
+    await openTab(page, 'Family');
+    await openMember(page, 'Minh');
+    await expect(peanut(page)).toBeChecked();
+  });
+
+  test('is no edit to ask about on leaving', async ({ page, account }) => {
+    await withdrawElsewhere(page, account);
+    await goBack(page);
+    await expect(heading(page, 'Edit profile')).toBeHidden();
+    await expect(button(page, 'Discard')).toBeHidden();
+  });
+
+  test('clears half-typed health data, and keeps the other edits', async ({ page, account }) => {
+    await field(page, 'Name').fill('Minh Anh');
+    await field(page, 'Another allergy').fill('kiwi');
+    await withdrawElsewhere(page, account);
+    await expect(field(page, 'Another allergy')).toHaveValue('');
+    await goBack(page);
+    await button(page, 'Keep editing').click();
+    await expect(field(page, 'Name')).toHaveValue('Minh Anh');
+  });
+
+  test('lets the erased allergy be saved again once consent is back', async ({ page, account }) => {
+    await withdrawElsewhere(page, account);
+    await consentFromForm(page);
+    await peanut(page).click();
+    await button(page, 'Save').click();
+    await expect.poll(() => account.call('GET', '/profiles')).toMatchObject({ profiles: [{ allergies: ['peanut'] }] });
+  });
 });
 
 test('a stale device cannot erase an allergy added on another, and the user sees both', async ({

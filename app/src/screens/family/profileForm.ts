@@ -34,11 +34,12 @@ export const profileFormSchema = z
   }))
   .pipe(profileFieldsSchema);
 
+export const NO_HEALTH_VALUES = { ...NO_HEALTH_FIELDS, typed: { allergies: '', conditions: '', avoidTerms: '' } };
+
 export const formValuesOf = (profile: Partial<ProfileFields>): ProfileForm => ({
   name: '',
   isSelf: false,
-  ...NO_HEALTH_FIELDS,
+  ...NO_HEALTH_VALUES,
   ...profile,
   birthYear: String(profile.birthYear ?? ''),
-  typed: { allergies: '', conditions: '', avoidTerms: '' },
 });

@@ -8,26 +8,39 @@ import { useAccount, useFamily } from '../../hooks/data';
 import { useAction } from '../../hooks/useAction';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { confirmStep } from '../../services/dialogs';
-import { formValuesOf, profileFormSchema, type ProfileForm } from './profileForm';
+import { formValuesOf, NO_HEALTH_VALUES, profileFormSchema, type ProfileForm } from './profileForm';
+
+/** What an edit is compared with. It drops what a withdrawal erases, or an allergy entered again would be no change. */
+function useOpenedProfile(profileId: string | undefined) {
+  const { profiles, healthDataGranted } = useFamily();
+  const [opened] = useState(() => profiles.find(({ id }) => id === profileId));
+  const [erased, setErased] = useState(false);
+  if (!healthDataGranted && !erased) setErased(true);
+  return opened && erased ? { ...opened, ...NO_HEALTH_FIELDS } : opened;
+}
 
 export function useProfileForm(profileId: string | undefined) {
   const { t } = useTranslation(['family', 'common']);
   const navigation = useNavigation();
   const { family } = useAccount();
   const { profiles, healthDataGranted } = useFamily();
-  const [opened] = useState(() => profiles.find(({ id }) => id === profileId));
+  const opened = useOpenedProfile(profileId);
+  const [firstValues] = useState(() => formValuesOf(opened ?? { isSelf: profiles.length === 0 }));
   const others = profiles.filter(({ id }) => id !== opened?.id);
 
   const { control, handleSubmit, formState, getValues, reset } = useForm<ProfileForm, unknown, ProfileFields>({
     resolver: zodResolver(profileFormSchema),
-    defaultValues: formValuesOf(opened ?? { isSelf: profiles.length === 0 }),
+    defaultValues: firstValues,
   });
   const allowLeaving = useLeaveGuard(formState.isDirty);
 
-  // Consent can be withdrawn on another device while this form is open.
+  // Consent can be withdrawn while this form is open. That is no edit of the user's, so the defaults are cleared too.
   useEffect(() => {
-    if (!healthDataGranted) reset({ ...getValues(), ...NO_HEALTH_FIELDS }, { keepDefaultValues: true });
-  }, [healthDataGranted, getValues, reset]);
+    if (healthDataGranted) return;
+    const edited = getValues();
+    reset({ ...firstValues, ...NO_HEALTH_VALUES });
+    reset({ ...edited, ...NO_HEALTH_VALUES }, { keepDefaultValues: true });
+  }, [healthDataGranted, firstValues, getValues, reset]);
 
   const { run, busy, error } = useAction(async (change: () => Promise<unknown>) => {
     await change();
